@@ -1,0 +1,5 @@
+import { group } from "./procedure";
+
+export const business = group("business", {});
+
+export const locations = group("locations", {});

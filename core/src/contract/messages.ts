@@ -1,0 +1,3 @@
+import { group } from "./procedure";
+
+export const messages = group("messages", {});
