@@ -27,6 +27,7 @@ export function defineStrings<const All extends Phrases>(namespace: string, phra
     i18n.addResourceBundle(language, namespace, Object.fromEntries(texts));
   }
   return function useStrings() {
-    return useTranslation(namespace).t as Translate<All>;
+    const t: unknown = useTranslation(namespace).t;
+    return t as Translate<All>;
   };
 }

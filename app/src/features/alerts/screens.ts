@@ -1,0 +1,3 @@
+import type { ScreenDeclaration } from "../../navigation/screen";
+
+export const alertScreens: ScreenDeclaration[] = [];

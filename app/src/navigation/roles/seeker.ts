@@ -1,0 +1,18 @@
+import { accountScreens } from "../../features/account/screens";
+import { alertScreens } from "../../features/alerts/screens";
+import { seekerApplicationScreens } from "../../features/applications/screens";
+import { homeScreens } from "../../features/home/screens";
+import { jobScreens } from "../../features/jobs/screens";
+import { messageScreens } from "../../features/messages/screens";
+import { savedScreens } from "../../features/saved/screens";
+
+/** Tabs stand in this order. */
+export const screens = [
+  ...jobScreens,
+  ...savedScreens,
+  ...seekerApplicationScreens,
+  ...accountScreens,
+  ...homeScreens,
+  ...alertScreens,
+  ...messageScreens,
+];
