@@ -6,8 +6,8 @@ export type Line = [lng: number, lat: number][];
 /** An outer ring, then its holes. */
 export type Polygon = Line[];
 
-/** True when a figure comes from straight-line distance, not from streets. */
 interface Approximate {
+  /** True when the figure comes from straight-line distance, not from streets. */
   approximate: boolean;
 }
 
@@ -29,6 +29,8 @@ export interface Reach extends Approximate {
   includes?(lat: number, lng: number): boolean;
   /** A guide to draw; `includes` decides. */
   area: Polygon[];
+  /** The formula is standing in while streets are worked out: asking again soon gives the exact answer. */
+  pending?: boolean;
 }
 
 export interface LiveJobs {
@@ -37,6 +39,8 @@ export interface LiveJobs {
   /** Of every live job, whatever the filters. Repeats are fine. */
   pointsWithin(center: Point, miles: number): Iterable<Point>;
 }
+
+export type RoadTile = (z: number, x: number, y: number) => Promise<Buffer>;
 
 /** Every answer comes within half a second: by the formula, marked approximate, if streets take longer or fail. */
 export interface Travel {
@@ -48,6 +52,8 @@ export interface Travel {
   minutesTo(home: Point, destinations: Point[], mode: TravelMode): Promise<Minutes[]>;
   /** `wait` lifts the deadline, for work that nobody is watching. */
   reach(home: Point, commute: Commute, jobs: LiveJobs, options?: { wait?: boolean }): Promise<Reach>;
+  /** The imported roads as a vector tile. Absent unless the engine runs in this process. Has no deadline. */
+  roadTile?: RoadTile;
   /** Drops queued routing, and resolves once the engine is idle. */
   close(): Promise<void>;
 }
