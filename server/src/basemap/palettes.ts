@@ -1,0 +1,45 @@
+/** Quiet greys and pale water, so that the pay pins carry the screen. */
+const light = {
+  land: "#F5F6F4",
+  urban: "#E8EAED",
+  water: "#BCD6EE",
+  waterText: "#3D658C",
+  rail: "#C2C7CF",
+  road: "#FFFFFF",
+  roadEdge: "#CDD2DA",
+  freeway: "#BCC4D0",
+  freewayEdge: "#FFFFFF",
+  county: "#C4C2D2",
+  state: "#9795AD",
+  town: "#3B4350",
+  minorText: "#5D6674",
+  halo: "#F5F6F4",
+  interstate: "#66778F",
+  onInterstate: "#FFFFFF",
+  shield: "#FFFFFF",
+  shieldEdge: "#9AA3B1",
+};
+
+const dark: Palette = {
+  land: "#12161C",
+  urban: "#1B2028",
+  water: "#19334F",
+  waterText: "#7FA6CE",
+  rail: "#333B47",
+  road: "#353D4A",
+  roadEdge: "#12161C",
+  freeway: "#4E596A",
+  freewayEdge: "#12161C",
+  county: "#3A3C50",
+  state: "#63657E",
+  town: "#CBD2DC",
+  minorText: "#98A2B1",
+  halo: "#12161C",
+  interstate: "#4B5C76",
+  onInterstate: "#F3F5F8",
+  shield: "#20262F",
+  shieldEdge: "#5F6A7A",
+};
+
+export type Palette = typeof light;
+export const PALETTES = { light, dark };
