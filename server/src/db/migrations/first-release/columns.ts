@@ -1,0 +1,7 @@
+import type { ColumnDefinitionBuilder, Kysely } from "kysely";
+
+export type Schema = Kysely<unknown>["schema"];
+
+export const required = (column: ColumnDefinitionBuilder) => column.notNull();
+export const primary = (column: ColumnDefinitionBuilder) => column.primaryKey().notNull();
+export const references = (target: string) => (column: ColumnDefinitionBuilder) => column.notNull().references(target);

@@ -1,0 +1,3 @@
+export interface SearchTables {
+  savedJobs: { seekerId: string; postingId: string; savedAt: number };
+}

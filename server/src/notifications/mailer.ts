@@ -1,0 +1,37 @@
+import { SECOND } from "@local-job-map/core/rules/calendar";
+import { createTransport } from "nodemailer";
+import type { Settings } from "../settings";
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  headers: Record<string, string>;
+}
+
+export interface Mailer {
+  /** Rejects when the mail wasn't accepted. */
+  send(mail: Mail): Promise<void>;
+}
+
+const SMTP_TIMEOUT = 15 * SECOND;
+
+const logMailer: Mailer = {
+  async send({ to, subject }) {
+    console.log(`Mail to ${to}: ${subject}`);
+  },
+};
+
+function smtpMailer(url: string, from: string | undefined): Mailer {
+  const timeouts = { connectionTimeout: SMTP_TIMEOUT, greetingTimeout: SMTP_TIMEOUT, socketTimeout: SMTP_TIMEOUT };
+  const transport = createTransport({ ...timeouts, url }, { from });
+  return {
+    async send(mail) {
+      await transport.sendMail(mail);
+    },
+  };
+}
+
+export const createMailer = ({ SMTP_URL, MAIL_FROM }: Settings): Mailer =>
+  SMTP_URL ? smtpMailer(SMTP_URL, MAIL_FROM) : logMailer;
