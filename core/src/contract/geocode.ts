@@ -2,11 +2,42 @@ import * as v from "valibot";
 import { ROLES } from "../rules/roles";
 import { Latitude, Longitude, line } from "./fields";
 import { group } from "./procedure";
+import { refusal } from "./refusal";
 
 export const PRECISIONS = ["address", "interpolated", "street", "zip", "city"] as const;
 export type Precision = (typeof PRECISIONS)[number];
 
+/** The person is told so, and asked to move the pin. */
+export const isApproximate = (precision: Precision): boolean => precision !== "address" && precision !== "interpolated";
+
 export const Address = line(200);
+
+export const addressNotFound = refusal(
+  "ADDRESS_NOT_FOUND",
+  422,
+  { en: "We couldn't find that address", es: "No encontramos esa dirección" },
+  { field: "address" },
+);
+
+export const needsStreet = refusal(
+  "NEEDS_STREET",
+  422,
+  {
+    en: "Enter the street address where people will work, not a PO Box.",
+    es: "Escribe la dirección del lugar de trabajo, con calle y número, no un apartado postal.",
+  },
+  { field: "address" },
+);
+
+export const pinTooFar = refusal(
+  "PIN_TOO_FAR",
+  422,
+  {
+    en: "The pin is too far from that address. Move the pin or correct the address.",
+    es: "El marcador está demasiado lejos de esa dirección. Mueve el marcador o corrige la dirección.",
+  },
+  { field: "address" },
+);
 
 export const GeocodeMatch = v.object({
   matchedAddress: v.string(),
