@@ -1,13 +1,13 @@
 /** Quiet greys and pale water, so that the pay pins carry the screen. */
 const light = {
   land: "#F5F6F4",
-  urban: "#E8EAED",
-  water: "#BCD6EE",
+  urban: "#E7E9EC",
+  water: "#B3D2EF",
   waterText: "#3D658C",
   rail: "#C2C7CF",
   road: "#FFFFFF",
-  roadEdge: "#CDD2DA",
-  freeway: "#BCC4D0",
+  roadEdge: "#C6CCD5",
+  freeway: "#B4BDCB",
   freewayEdge: "#FFFFFF",
   county: "#C4C2D2",
   state: "#9795AD",
@@ -22,11 +22,11 @@ const light = {
 
 const dark: Palette = {
   land: "#12161C",
-  urban: "#1B2028",
-  water: "#19334F",
+  urban: "#1C222B",
+  water: "#1C3C5F",
   waterText: "#7FA6CE",
   rail: "#333B47",
-  road: "#353D4A",
+  road: "#3A4351",
   roadEdge: "#12161C",
   freeway: "#4E596A",
   freewayEdge: "#12161C",

@@ -8,8 +8,7 @@ import { PALETTES, type Palette } from "./palettes";
 import { BOLD, byZoom, line, name, ofKind } from "./style-parts";
 import { BASE_MAX_ZOOM } from "./tile";
 
-const CREDITS =
-  '© <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a>, <a href="https://www.geonames.org">GeoNames</a>, Natural Earth, US Census';
+const CREDITS = 'Natural Earth, US Census, <a href="https://www.geonames.org">GeoNames</a>';
 
 /** Zooms at which imported streets are cut. */
 export const STREET_ZOOMS = { minzoom: 12, maxzoom: 14 };
@@ -20,13 +19,24 @@ const STREETS = { source: "streets", "source-layer": "street" };
 /** The bundled lines are up to a few hundred metres off, which would mislead someone who is checking a pin. */
 const FADES_CLOSE_UP = byZoom([13, 1], [15.5, 0]);
 
+/** A point is about 58 km wide at zoom 0 in these latitudes. A narrow river is drawn wider than it is. */
+const riverWidth = (zoom: number): [number, ExpressionSpecification] => [
+  zoom,
+  ["max", zoom / 4 - 0.4, ["/", ["get", "meters"], 58_000 / 2 ** zoom]],
+];
+
 const ground = (colors: Palette): LayerSpecification[] => [
   { id: "land", type: "background", paint: { "background-color": colors.land } },
   { id: "urban", type: "fill", ...base("urban"), paint: { "fill-color": colors.urban } },
   line("river", base("river"), {
     "line-color": colors.water,
-    "line-width": byZoom([5, 0.8], [11, 2.5]),
-    "line-opacity": byZoom([10.5, 1], [12, 0]),
+    "line-width": byZoom(...[5, 7, 9, 10, 11, 12, 13, 14, 15].map(riverWidth)),
+    "line-opacity": byZoom(
+      [11, 1],
+      [12, ["case", ["get", "exact"], 1, 0]],
+      [14, ["case", ["get", "exact"], 1, 0]],
+      [15.5, 0],
+    ),
   }),
   {
     id: "water",
@@ -88,7 +98,7 @@ const shields = (network: string, minzoom: number, color: string): LayerSpecific
   filter: ["==", ["get", "network"], network],
   layout: {
     "symbol-placement": "line",
-    "symbol-spacing": 320,
+    "symbol-spacing": 220,
     "icon-image": ["concat", `${network}-`, ["length", ["get", "ref"]]],
     "icon-rotation-alignment": "viewport",
     "icon-padding": 18,
@@ -106,12 +116,18 @@ const CITY_THOUSANDS = 100;
 
 /** Later layers win where labels would collide. */
 const labels = (colors: Palette): LayerSpecification[] => [
-  name("river-name", { ...base("river"), minzoom: 8, maxzoom: 12 }, colors, colors.waterText, {
-    "symbol-placement": "line",
-    "text-size": 11,
-    "text-letter-spacing": 0.08,
-  }),
-  shields("state", 9, colors.minorText),
+  name(
+    "river-name",
+    { ...base("river"), minzoom: 8, maxzoom: 14, filter: ["any", ["get", "exact"], ["<", ["zoom"], 11]] },
+    colors,
+    colors.waterText,
+    {
+      "symbol-placement": "line",
+      "text-size": 11,
+      "text-letter-spacing": 0.08,
+    },
+  ),
+  shields("state", 8.5, colors.minorText),
   shields("federal", 7.5, colors.minorText),
   name("town", { ...base("town"), filter: ["<", ["get", "thousands"], CITY_THOUSANDS] }, colors, colors.minorText, {
     "text-size": byZoom([7, 11], [13, ["step", ["get", "thousands"], 13, 20, 15]]),
