@@ -21,9 +21,9 @@
       html, body, #root { height: 100%; }
       body { margin: 0; overflow: hidden; overscroll-behavior: none; background: var(--ground); color: var(--ink); font-family: Overpass, system-ui, sans-serif; }
       #root { display: flex; }
-      /* Two rings, drawn inward: one shows on any fill, and no scrolling parent clips it. Fields draw their own. */
-      body :focus-visible:not(input, textarea) { outline: 2px solid var(--ink); outline-offset: -2px; box-shadow: inset 0 0 0 4px var(--ground); }
-      body [tabindex="-1"]:focus-visible:not([role="radio"], [role="tab"]) { outline: none; box-shadow: none; }
+      :where(:focus-visible) { outline: 3px solid var(--accent); outline-offset: 2px; }
+      /* Fields draw their own ring, and what only a script can focus needs none. */
+      input, textarea, [tabindex="-1"] { outline: none; }
       /* A browser's autofill tint would cover only part of a field. */
       input:autofill { background-clip: text; -webkit-text-fill-color: var(--ink); }
       .starting { margin: auto; text-align: center; }

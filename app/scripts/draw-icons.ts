@@ -5,7 +5,7 @@ import { MARK } from "../src/ui/mark";
 import { palettes } from "../src/ui/tokens";
 
 const { accent, onAccent } = palettes.light;
-const { line, home, stop } = MARK;
+const { line, shapes } = MARK;
 
 /** `margin` and `corner` are in the mark's own units. */
 function markSvg({ fill = "none", margin = 0, corner = 0 }) {
@@ -14,13 +14,12 @@ function markSvg({ fill = "none", margin = 0, corner = 0 }) {
   <title>Local Job Map</title>
   <rect x="${-margin}" y="${-margin}" width="${side}" height="${side}" rx="${corner}" fill="${fill}"/>
   <path d="${line.d}" stroke="${onAccent}" stroke-width="${line.strokeWidth}"/>
-  <circle cx="${home.cx}" cy="${home.cy}" r="${home.r}" fill="${onAccent}"/>
-  <circle cx="${stop.cx}" cy="${stop.cy}" r="${stop.r}" stroke="${onAccent}" stroke-width="${stop.strokeWidth}"/>
+  <path d="${shapes.d}" fill="${onAccent}" fill-rule="${shapes.fillRule}"/>
 </svg>
 `;
 }
 
-const plate = markSvg({ fill: accent, corner: 12 });
+const plate = markSvg({ fill: accent, corner: 8 });
 /** The systems cut their own shape out of these, and promise only the middle two thirds. */
 const fullBleed = markSvg({ fill: accent, margin: 8 });
 

@@ -37,7 +37,7 @@ export function Chip({
   const { colors } = useTheme();
   const ink = selected ? "accent" : rest.disabled ? "outline" : "ink";
   const leading = selected && role === "checkbox" ? "check" : icon;
-  const border = floating ? colors.raised : colors.outline;
+  const border = floating ? colors.rule : colors.outline;
   return (
     <LibChip
       {...rest}

@@ -1,6 +1,6 @@
 import { isRealDate } from "@local-job-map/core/rules/calendar";
 import { useId, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useLanguage } from "../i18n/language";
 import { formatDay } from "./days";
 import { describedAs, Field, type FieldProps } from "./field";
@@ -12,6 +12,9 @@ import { TextField } from "./text-field";
 type Parts = Record<"year" | "month" | "day", string>;
 
 const ORDER = { en: ["month", "day", "year"], es: ["day", "month", "year"] } as const;
+
+/** React Native's name for the browser's "bday" is the only one in its types. */
+const AUTOFILL = (Platform.OS === "web" ? "bday" : "birthdate") as "birthdate";
 
 function partsOf(date: string): Parts {
   const [year = "", month = "", day = ""] = date.split("-");
@@ -56,7 +59,7 @@ export function DateField({ value = "", onChange, onSubmit, ref, ...field }: Bir
               hideLabel
               kind="number"
               placeholder={t(`${part}Pattern`)}
-              autoComplete={`birthdate-${part}`}
+              autoComplete={`${AUTOFILL}-${part}`}
               maxLength={part === "year" ? 4 : 2}
               value={parts[part]}
               onChange={(text) => type(part, text)}

@@ -20,7 +20,7 @@ export function IconButton({ icon, label, variant = "plain", color = "ink", fill
     plain: {},
     outlined: { borderWidth: 2, borderColor: rest.disabled ? colors.rule : colors.ink },
     primary: { backgroundColor: rest.disabled ? colors.sunken : colors.accent },
-    floating: { backgroundColor: colors.raised, ...shadow },
+    floating: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.rule, ...shadow },
   }[variant];
   const ink = variant === "primary" ? "onAccent" : color;
   return (

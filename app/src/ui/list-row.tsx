@@ -104,7 +104,7 @@ function RowSurface({
 }) {
   if (!onPress) return <View style={{ flex: 1 }}>{children}</View>;
   return (
-    <Press aria-label={label} onPress={onPress} style={{ flex: 1 }}>
+    <Press aria-label={label} onPress={onPress} style={{ flex: 1, outlineOffset: -3 }}>
       {children}
     </Press>
   );

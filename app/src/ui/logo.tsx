@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import Svg, { Circle, Path, Rect } from "react-native-svg";
+import Svg, { Path, Rect } from "react-native-svg";
 import { Row } from "./layout";
 import { MARK } from "./mark";
 import { Text } from "./text";
@@ -14,8 +14,7 @@ export function Logo({ size = 36, markOnly }: { size?: number; markOnly?: boolea
         <Svg width={size} height={size} viewBox="0 0 64 64" fill="none">
           <Rect width={64} height={64} rx={8} fill={accent} />
           <Path {...MARK.line} stroke={onAccent} />
-          <Circle {...MARK.home} fill={onAccent} />
-          <Circle {...MARK.stop} stroke={onAccent} />
+          <Path {...MARK.shapes} fill={onAccent} />
         </Svg>
       </View>
       {!markOnly && <Text variant="heading">Local Job Map</Text>}

@@ -38,14 +38,13 @@ export function Switch({ label, hint, error, value, onChange, disabled, ref }: S
             value={!!value}
             onValueChange={onChange}
             disabled={disabled}
-            width={52}
-            height={32}
-            thumbSize={28}
+            width={48}
+            height={28}
+            thumbSize={24}
             onColor={colors.accent}
             offColor={colors.outline}
             disabledColor={colors.rule}
-            thumbStyle={{ backgroundColor: colors.ground, borderRadius: 2 }}
-            style={{ borderRadius: sizes.corner }}
+            thumbStyle={{ backgroundColor: colors.ground }}
           />
         </Row>
       </Pressable>

@@ -72,7 +72,7 @@ export function TextField(props: TextFieldProps) {
         gap={0}
         style={[
           fieldBox(colors, { focused, invalid: !!error }),
-          floating && !focused && { borderColor: colors.raised, backgroundColor: colors.raised, ...shadow },
+          floating && !focused && { borderColor: colors.rule, backgroundColor: colors.raised, ...shadow },
           input.editable === false && { backgroundColor: colors.sunken },
         ]}
       >
