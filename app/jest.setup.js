@@ -14,3 +14,32 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
 }));
+
+// These ship no stand-in, and expo-notifications throws on import under the android preset.
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-secure-store", () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+jest.mock("expo-notifications", () => {
+  const listen = () => jest.fn(() => ({ remove() {} }));
+  return {
+    __esModule: true,
+    AndroidImportance: { HIGH: 6 },
+    getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+    requestPermissionsAsync: jest.fn(async () => {}),
+    setNotificationChannelAsync: jest.fn(async () => {}),
+    setNotificationHandler: jest.fn(),
+    getDevicePushTokenAsync: jest.fn(async () => ({ data: "0123456789abcdef" })),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
+    addPushTokenListener: listen(),
+    addNotificationReceivedListener: listen(),
+    addNotificationResponseReceivedListener: listen(),
+  };
+});

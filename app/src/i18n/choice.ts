@@ -5,6 +5,9 @@ import { currentLanguage, i18n } from "./language";
 
 const KEY = "language";
 
+/** Each in its own words, for someone who can't read the other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: "English", es: "Español" };
+
 function show(language: Language) {
   setPageLanguage(language);
   if (language !== currentLanguage()) i18n.changeLanguage(language);

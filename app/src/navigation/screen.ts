@@ -1,6 +1,6 @@
 import type { Phrase } from "@local-job-map/core/rules/language";
-import type { LucideIcon } from "lucide-react-native";
 import type { ComponentType } from "react";
+import type { IconName } from "../ui/icon";
 import type { Routes, TabRoutes } from "./routes";
 
 interface Common {
@@ -21,7 +21,7 @@ export interface PushedScreen extends Common {
 
 export interface TabScreen extends Common {
   name: keyof TabRoutes;
-  icon: LucideIcon;
+  icon: IconName;
   /** A hook that gives the number on the tab's badge. */
   useBadge?: () => number | undefined;
 }

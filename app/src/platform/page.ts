@@ -5,3 +5,6 @@ export function setPageLanguage(_language: Language): void {}
 
 /** Starts the web app again from the server's newest release. A phone app has nothing to fetch. */
 export function reloadPage(): void {}
+
+/** Phones move a screen reader to a new screen by themselves. */
+export function focusNewScreen(): void {}
