@@ -1,21 +1,28 @@
 import { Command } from "commander";
 import { version } from "../../package.json";
+import { explain } from "./cli/advice";
+import { backupCommand, moveCommand, restoreCommand } from "./cli/backup";
+import { importStreetsCommand } from "./cli/import-streets";
 import { reviewerCommand } from "./cli/reviewer";
 import { serveCommand } from "./cli/serve";
-import { OperatorError } from "./operator-error";
 
-// The data folder holds home addresses.
+// The data folder and its backups hold home addresses.
 process.umask(0o077);
 
 const program = new Command("local-job-map")
   .description("Local jobs on a map, with pay and travel time")
   .version(version)
+  .showHelpAfterError("Add --help to see the commands.")
   .addCommand(serveCommand)
-  .addCommand(reviewerCommand);
+  .addCommand(reviewerCommand)
+  .addCommand(new Command("import").description("load map data").addCommand(importStreetsCommand))
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(moveCommand);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 }

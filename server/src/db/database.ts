@@ -1,7 +1,7 @@
 import { mkdirSync } from "node:fs";
-import { join } from "node:path";
-import { Kysely, type Selectable, type Transaction } from "kysely";
-import { migrate } from "./migrate";
+import { Kysely, type Selectable, SqliteAdapter, sql, type Transaction } from "kysely";
+import { copySqlite, safetyCopyPath, sqlitePath } from "./files";
+import { MIGRATIONS, migrate } from "./migrate";
 import { postgresDialect } from "./postgres";
 import { sqliteDialect } from "./sqlite";
 import type { AccountTables } from "./tables/accounts";
@@ -31,13 +31,29 @@ export type Db = Kysely<Tables>;
  */
 export type Trx = Transaction<Tables>;
 
-export const sqlitePath = (dataDir: string): string => join(dataDir, "local-job-map.sqlite");
+export interface DatabasePlace {
+  dataDir: string;
+  /** PostgreSQL, in place of the data folder's SQLite file. */
+  databaseUrl?: string;
+}
 
-export async function openDatabase({ dataDir, databaseUrl }: { dataDir: string; databaseUrl?: string }): Promise<Db> {
+export async function openDatabase({ dataDir, databaseUrl }: DatabasePlace, migrations = MIGRATIONS): Promise<Db> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const db = new Kysely<Tables>({
     dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqlitePath(dataDir)),
   });
-  await migrate(db);
-  return db;
+  try {
+    await migrate(db, migrations, async () => {
+      if (!databaseUrl) await copySqlite(sqlitePath(dataDir), safetyCopyPath(dataDir, "upgrade", "sqlite"));
+    });
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+/** SQLite's write-ahead log keeps old copies of erased rows until it is emptied. */
+export async function forgetErasedRows(db: Db): Promise<void> {
+  if (db.getExecutor().adapter instanceof SqliteAdapter) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

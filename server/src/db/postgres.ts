@@ -1,6 +1,7 @@
 import { CompiledQuery, type DatabaseConnection, type Dialect, PostgresDialect, PostgresDriver } from "kysely";
 import pg from "pg";
 
+export const APPLICATION_NAME = "local-job-map";
 const WRITER_LOCK = 0x4c4a4d;
 
 /** Without the lock, a transaction that reads and then writes would lose another's update in silence. */
@@ -15,7 +16,12 @@ export function postgresDialect(connectionString: string): Dialect {
   // Times and counts all fit a JavaScript number.
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    application_name: APPLICATION_NAME,
+    connectionTimeoutMillis: 5000,
+  });
   // A lost connection fails its own query and the pool replaces it; unheard, the event would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));

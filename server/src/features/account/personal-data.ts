@@ -1,5 +1,6 @@
 import { account } from "@local-job-map/core/contract/account";
 import { HOUR } from "@local-job-map/core/rules/calendar";
+import { forgetErasedRows } from "../../db/database";
 import { handle, type PersonalData } from "../../feature";
 import type { Limit } from "../../http/limits";
 import { endSessions } from "../../http/sessions";
@@ -28,5 +29,6 @@ export const deleteAccount = (stores: PersonalData[]) =>
         .where("id", "=", user.id)
         .execute();
     });
+    await forgetErasedRows(db);
     return {};
   });
