@@ -32,7 +32,7 @@ async function compress(file: string) {
   await writeFile(`${file}.gz`, await promisify(gzip)(plain));
 }
 
-await expo(["export", "--platform", "web", "--output-dir", out]);
+console.log(await expo(["export", "--platform", "web", "--output-dir", out]));
 await rm(join(out, "metadata.json"));
 
 await build({

@@ -1,12 +1,10 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
+import { execFile } from "node:child_process";
 import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
 
-const CLI = fileURLToPath(import.meta.resolve("expo/bin/cli"));
-
-/** Runs a command of Expo's with no network, and rejects if it fails. */
-export async function expo(args: string[], settings: Record<string, string> = {}): Promise<void> {
+/** Runs one of Expo's programs with no network. Resolves to what it printed, and rejects with that if it fails. */
+export async function expo(args: string[], { program = "cli", cwd = ".", settings = {} } = {}): Promise<string> {
+  const path = fileURLToPath(import.meta.resolve(`expo/bin/${program}`));
   const env = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...settings };
-  const [code] = await once(spawn(process.execPath, [CLI, ...args], { env, stdio: "inherit" }), "exit");
-  if (code !== 0) throw new Error(`expo ${args.join(" ")} failed`);
+  return (await promisify(execFile)(process.execPath, [path, ...args], { cwd, env })).stdout;
 }

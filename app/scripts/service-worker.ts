@@ -24,7 +24,7 @@ precache(RELEASE_FILES);
 registerRoute(new NavigationRoute(appPage, { denylist: SERVER_PAGES }));
 addRoute();
 registerRoute(
-  ({ sameOrigin, url }) => sameOrigin && /^\/(api\/)?(map|basemap)\//.test(url.pathname),
+  ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith("/map/"),
   new StaleWhileRevalidate({
     cacheName: "basemap",
     plugins: [new ExpirationPlugin({ maxEntries: 600, purgeOnQuotaError: true })],

@@ -44,7 +44,12 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <View ref={frame} onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))} style={clearOfSystemBars}>
+    <View
+      role="main"
+      ref={frame}
+      onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
+      style={clearOfSystemBars}
+    >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
         {scroll ? (
           <ScrollView

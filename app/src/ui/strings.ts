@@ -1,6 +1,7 @@
 import { defineStrings } from "../i18n/strings";
 
 export const useKitText = defineStrings("ui", {
+  back: { en: "Back", es: "Atrás" },
   close: { en: "Close", es: "Cerrar" },
   cancel: { en: "Cancel", es: "Cancelar" },
   retry: { en: "Try again", es: "Reintentar" },
