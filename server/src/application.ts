@@ -27,7 +27,7 @@ export async function startApplication(
   services.site.url ||= url;
   return {
     url,
-    tasks: [...features.flatMap(({ tasks = [] }) => tasks), outbox.task],
+    tasks: [...features.flatMap(({ tasks = [] }) => tasks), ...outbox.tasks],
     outboxIdle: outbox.idle,
     async close() {
       await server.close();

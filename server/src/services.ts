@@ -6,6 +6,7 @@ import { openGeocoder } from "./geocoding/open-geocoder";
 import { createLimiter, type Limiter } from "./http/limits";
 import { createSigner, type Signer } from "./http/signer";
 import { createMailer, type Mailer } from "./notifications/mailer";
+import { openPushSenders, type PushSenders } from "./notifications/push/open-senders";
 import { OperatorError } from "./operator-error";
 import type { Settings } from "./settings";
 import { openTravel } from "./travel/open-travel";
@@ -24,17 +25,19 @@ export interface Services {
   signer: Signer;
   limiter: Limiter;
   mailer: Mailer;
+  pushSenders: PushSenders;
   geocoder: Geocoder;
   travel: Travel;
   jobIndex: JobIndex;
 }
 
 export type ServiceOptions = Pick<Services, "dataDir" | "settings"> &
-  Partial<Pick<Services, "demo" | "log" | "now" | "mailer">>;
+  Partial<Pick<Services, "demo" | "log" | "now" | "mailer" | "pushSenders">>;
 
 export async function openServices(options: ServiceOptions): Promise<Services> {
   const { dataDir, settings, demo = false, now = Date.now } = options;
   const log = options.log ?? pino({ level: settings.LOG_LEVEL, base: undefined });
+  const pushSenders = options.pushSenders ?? (await openPushSenders(settings));
   const db = await openDatabase({ dataDir, databaseUrl: settings.DATABASE_URL });
   const signer = createSigner(await claimInstallation(db, demo));
   return {
@@ -48,13 +51,15 @@ export async function openServices(options: ServiceOptions): Promise<Services> {
     signer,
     limiter: createLimiter({ db, signer, now, enabled: settings.RATE_LIMITS === "on" }),
     mailer: options.mailer ?? createMailer(settings),
+    pushSenders,
     geocoder: openGeocoder(dataDir),
     travel: await openTravel({ db, dataDir, valhallaUrl: settings.VALHALLA_URL, log, now }),
     jobIndex: await openJobIndex(db),
   };
 }
 
-export async function closeServices({ db, geocoder, travel }: Services): Promise<void> {
+export async function closeServices({ db, geocoder, travel, pushSenders }: Services): Promise<void> {
+  await Promise.all(Object.values(pushSenders).map((sender) => sender.close?.()));
   geocoder.close();
   await travel.close();
   await db.destroy();

@@ -9,11 +9,12 @@ import { homeFeature } from "./home";
 import { interviewsFeature } from "./interviews";
 import { jobsFeature } from "./jobs";
 import { messagesFeature } from "./messages";
-import { pagesFeature } from "./pages";
 import { postingImportFeature } from "./posting-import";
 import { postingsFeature } from "./postings";
+import { publicJobsFeature } from "./public-jobs";
 import { reviewFeature } from "./review";
 import { savedFeature } from "./saved";
+import { siteFeature } from "./site";
 
 const productFeatures: Feature[] = [
   geocodeFeature,
@@ -28,7 +29,8 @@ const productFeatures: Feature[] = [
   postingsFeature,
   postingImportFeature,
   businessFeature,
-  pagesFeature,
+  publicJobsFeature,
+  siteFeature,
   demoFeature,
 ];
 

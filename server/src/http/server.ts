@@ -1,22 +1,33 @@
 import { randomUUID } from "node:crypto";
-import helmet from "@fastify/helmet";
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import { MINUTE } from "@local-job-map/core/rules/calendar";
+import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 import { basemapRoutes } from "../basemap";
 import type { Feature } from "../feature";
 import type { Services } from "../services";
 import { sendError } from "./errors";
+import { MAX_NESTING, nestsDeeperThan, tooDeep } from "./nesting";
 import { openApiDocument } from "./openapi";
 import { serveProcedures } from "./procedures";
+import { securityHeaders } from "./security-headers";
 import { serveWebApp } from "./web-app";
 
 export async function createServer(services: Services, features: Feature[]): Promise<FastifyInstance> {
   const { settings } = services;
   const server = fastify({
     loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
-    trustProxy: settings.TRUST_PROXY ? (_address, hop) => hop === 0 : false,
+    trustProxy: settings.TRUST_PROXY > 0 && ((_address, hop) => hop < settings.TRUST_PROXY),
+    // Time enough for a 5 MB spreadsheet on a slow link.
+    requestTimeout: 2 * MINUTE,
+    frameworkErrors: sendError,
     routerOptions: { maxParamLength: 300 },
+  });
+
+  const headers = securityHeaders(settings);
+  server.addHook("onRequest", (request, reply, done) => {
+    reply.headers(headers).header("x-request-id", request.id);
+    done();
   });
 
   // The route's pattern, never its path: the paths of map tiles show where someone lives.
@@ -25,26 +36,12 @@ export async function createServer(services: Services, features: Feature[]): Pro
     request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
     done();
   });
+  server.addHook("preValidation", ({ body }, _reply, done) =>
+    done(nestsDeeperThan(MAX_NESTING, body) ? tooDeep() : undefined),
+  );
+  server.removeContentTypeParser("text/plain");
   server.setErrorHandler(sendError);
-
-  const mapOrigin = settings.MAP_STYLE_URL ? ["https:", new URL(settings.MAP_STYLE_URL).origin] : [];
-  await server.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        connectSrc: ["'self'", ...mapOrigin],
-        imgSrc: ["'self'", "data:", "blob:", ...mapOrigin],
-        // React Native for Web writes its styles into the page.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        workerSrc: ["'self'", "blob:"],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
+  if (settings.METRICS_PORT !== undefined) await (await import("./metrics")).serveMetrics(server, services);
 
   server.get("/healthz", async () => {
     await services.db.selectFrom("installation").select("id").execute();

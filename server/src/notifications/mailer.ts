@@ -23,7 +23,7 @@ const logMailer: Mailer = {
   },
 };
 
-function smtpMailer(url: string, from: string | undefined): Mailer {
+function smtpMailer(url: string, from: string): Mailer {
   const timeouts = { connectionTimeout: SMTP_TIMEOUT, greetingTimeout: SMTP_TIMEOUT, socketTimeout: SMTP_TIMEOUT };
   const transport = createTransport({ ...timeouts, url }, { from });
   return {
@@ -33,5 +33,7 @@ function smtpMailer(url: string, from: string | undefined): Mailer {
   };
 }
 
-export const createMailer = ({ SMTP_URL, MAIL_FROM }: Settings): Mailer =>
-  SMTP_URL ? smtpMailer(SMTP_URL, MAIL_FROM) : logMailer;
+export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL = "http://localhost" }: Settings): Mailer {
+  if (!SMTP_URL) return logMailer;
+  return smtpMailer(SMTP_URL, MAIL_FROM ?? `Local Job Map <no-reply@${new URL(PUBLIC_URL).hostname}>`);
+}

@@ -18,7 +18,7 @@ export interface Content {
   push?: string;
 }
 
-interface Link {
+export interface Link {
   label: string;
   /** From the site's root, such as "/thread/123". */
   path: string;

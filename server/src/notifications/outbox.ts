@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "@local-job-map/core/rules/calendar";
+import { DAY, HOUR, MINUTE, SECOND } from "@local-job-map/core/rules/calendar";
 import type { Row } from "../db/database";
 import type { Task } from "../feature";
 import type { Services } from "../services";
@@ -10,6 +10,7 @@ const RETRY_DELAYS = [5 * SECOND, MINUTE, 5 * MINUTE];
 /** Far longer than a send can take; a row whose worker died is tried again after it. */
 const LEASE = 5 * MINUTE;
 const MAX_SENDING = 20;
+const KEEP_FINISHED = 7 * DAY;
 
 /** The worker that sends queued mail and pushes. Any number of them can share a database. */
 export function createOutbox(services: Services, notices: Notice<never>[]) {
@@ -71,8 +72,19 @@ export function createOutbox(services: Services, notices: Notice<never>[]) {
     while (sending.size > 0) await Promise.all(sending);
   }
 
+  async function forgetFinished(): Promise<void> {
+    await db
+      .deleteFrom("outbox")
+      .where("dueAt", "is", null)
+      .where("createdAt", "<", now() - KEEP_FINISHED)
+      .execute();
+  }
+
   return {
-    task: { name: "send mail and pushes", everyMs: 250, run: startDue } satisfies Task,
+    tasks: [
+      { name: "send mail and pushes", everyMs: 250, run: startDue },
+      { name: "forget old mail and pushes", everyMs: HOUR, run: forgetFinished },
+    ] satisfies Task[],
     idle,
     async close() {
       closed = true;

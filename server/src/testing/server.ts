@@ -5,6 +5,7 @@ import type { Language } from "@local-job-map/core/rules/language";
 import { pino } from "pino";
 import { startApplication } from "../application";
 import type { Mail } from "../notifications/mailer";
+import type { PushSenders } from "../notifications/push/open-senders";
 import { openServices } from "../services";
 import { readSettings } from "../settings";
 import { clientFor } from "./client";
@@ -19,6 +20,7 @@ export interface TestServerOptions {
   /** A folder to share or reuse, which `close` leaves in place. */
   dataDir?: string;
   demo?: boolean;
+  pushSenders?: PushSenders;
   clock?: { time: number };
 }
 
@@ -35,6 +37,7 @@ export async function startServer({ env, demo, clock = { time: START_TIME }, ...
     dataDir,
     settings,
     demo,
+    pushSenders: options.pushSenders,
     now: () => clock.time,
     mailer: settings.SMTP_URL ? undefined : { send: async (mail) => void mails.push(mail) },
     log: pino(
