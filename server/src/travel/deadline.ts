@@ -1,4 +1,5 @@
 import type { Logger } from "pino";
+import { fault } from "./fault";
 
 const DEADLINE_MS = 500;
 const WARNING_INTERVAL_MS = 10_000;
@@ -11,10 +12,10 @@ export type InTime = <T>(work: Promise<T>, wait?: boolean) => Promise<Outcome<T>
 export function createDeadline(log: Pick<Logger, "warn">, now: () => number): InTime {
   let quietUntil = 0;
 
-  function failed(err: unknown): Outcome<never> {
+  function failed(error: unknown): Outcome<never> {
     if (now() >= quietUntil) {
       quietUntil = now() + WARNING_INTERVAL_MS;
-      log.warn({ err }, "Routing failed; travel times are approximate until it recovers");
+      log.warn(fault(error), "Routing failed; travel times are approximate until it recovers");
     }
     return { missed: "failed" };
   }

@@ -1,4 +1,5 @@
 import { createTravel, type TravelContext } from "./create-travel";
+import { fault } from "./fault";
 import { formulaProvider } from "./formula-provider";
 import { adoptNewestNetwork } from "./networks";
 import type { TravelTimeProvider } from "./provider";
@@ -19,8 +20,11 @@ async function chooseProvider({ dataDir, valhallaUrl, log }: TravelOptions): Pro
   if (!network) return formulaProvider;
   try {
     return valhallaProvider(await loadEngine(network));
-  } catch (err) {
-    log.error({ err }, `Streets are imported but the engine didn't load, so times are approximate. ${INSTALL_ENGINE}`);
+  } catch (error) {
+    log.error(
+      fault(error),
+      `Streets are imported but the engine didn't load, so times are approximate. ${INSTALL_ENGINE}`,
+    );
     return formulaProvider;
   }
 }

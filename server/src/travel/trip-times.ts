@@ -1,6 +1,7 @@
 import { type StreetMode, transitMinutes } from "@local-job-map/core/rules/travel";
 import type { TravelContext } from "./create-travel";
 import type { InTime } from "./deadline";
+import { fault } from "./fault";
 import { formulaLeg } from "./formula-provider";
 import type { FindLeg } from "./legs";
 import type { Travel, Trip } from "./travel";
@@ -84,10 +85,11 @@ export function cachedTimes({ db, log, now, providerId, findLeg, inTime }: Sourc
       const cached = await read(trip, provider);
       if (cached) return cached;
       const { times, final } = await compute(trip);
-      if (final) await write(trip, provider, times).catch((err) => log.warn({ err }, "Couldn't cache travel times"));
+      if (final)
+        await write(trip, provider, times).catch((error) => log.warn(fault(error), "Couldn't cache travel times"));
       return times;
-    } catch (err) {
-      log.error({ err }, "Couldn't work out travel times");
+    } catch (error) {
+      log.error(fault(error), "Couldn't work out travel times");
       return null;
     }
   };

@@ -4,10 +4,8 @@ import type { StreetMode } from "@local-job-map/core/rules/travel";
 import * as v from "valibot";
 import type { Line, Polygon } from "../travel";
 import { type Engine, NoRoute } from "./engine";
+import { COSTING, findPlaces } from "./places";
 
-const COSTING: Record<StreetMode, string> = { drive: "auto", bike: "bicycle", walk: "pedestrian" };
-/** A place farther than this from a usable road isn't covered. Valhalla's default would jump 35 km to find one. */
-export const SNAP_METERS = 300;
 /** Enough for the long way round a river, yet a job with no way in doesn't send the search across the state. */
 const DETOUR = { factor: 2, meters: 25_000 };
 const OUTLINE_TOLERANCE_METERS: Record<StreetMode, number> = { drive: 150, bike: 60, walk: 25 };
@@ -18,7 +16,6 @@ const Rings = v.array(v.array(v.tuple([v.number(), v.number()])));
 const RouteAnswer = v.object({
   trip: v.object({ summary: v.object({ time: v.number() }), legs: v.tuple([v.object({ shape: v.string() })]) }),
 });
-const LocateAnswer = v.array(v.object({ edges: v.nullish(v.array(v.unknown()), []) }));
 const MatrixAnswer = v.object({
   sources_to_targets: v.object({ durations: v.tuple([v.array(v.nullable(v.number()))]) }),
 });
@@ -35,15 +32,15 @@ const IsochroneAnswer = v.object({
 
 type Ask = Engine["ask"];
 
-const place = ({ lat, lng }: Point) => ({ lat, lon: lng, search_cutoff: SNAP_METERS });
-
 function nullIfNoRoute(error: unknown): null {
   if (error instanceof NoRoute) return null;
   throw error;
 }
 
 export async function findRoute(ask: Ask, from: Point, to: Point, mode: StreetMode) {
-  const request = { locations: [place(from), place(to)], costing: COSTING[mode], directions_type: "none" };
+  const places = await findPlaces(ask, [from, to], mode);
+  if (!places.has(from) || !places.has(to)) return null;
+  const request = { locations: [places.get(from), places.get(to)], costing: COSTING[mode], directions_type: "none" };
   const answer = await ask("route", request).catch(nullIfNoRoute);
   if (!answer) return null;
   const { summary, legs } = v.parse(RouteAnswer, answer).trip;
@@ -53,16 +50,16 @@ export async function findRoute(ask: Ask, from: Point, to: Point, mode: StreetMo
 
 /** Seconds to each of `to` that streets lead to. */
 export async function findDurations(ask: Ask, from: Point, to: Point[], mode: StreetMode): Promise<Map<Point, number>> {
-  const costing = COSTING[mode];
+  const places = await findPlaces(ask, [from, ...to], mode);
   const seconds = new Map<Point, number>();
 
   async function measure(targets: Point[]): Promise<void> {
     if (targets.length === 0) return;
     const farthest = Math.max(...targets.map((target) => metersBetween(from, target)));
     const answer = await ask("sources_to_targets", {
-      sources: [place(from)],
-      targets: targets.map(place),
-      costing,
+      sources: [places.get(from)],
+      targets: targets.map((target) => places.get(target)),
+      costing: COSTING[mode],
       verbose: false,
       expansion_max_distance: Math.round(farthest * DETOUR.factor + DETOUR.meters),
     }).catch(nullIfNoRoute);
@@ -79,17 +76,17 @@ export async function findDurations(ask: Ask, from: Point, to: Point[], mode: St
     }
   }
 
-  // A target with no road nearby fails it too, but those can be found in one request.
-  const located = await ask("locate", { locations: [from, ...to].map(place), costing });
-  const [homeCovered, ...covered] = v.parse(LocateAnswer, located).map(({ edges }) => edges.length > 0);
-  if (homeCovered) await measure(to.filter((_, index) => covered[index]));
+  if (places.has(from)) await measure(to.filter((target) => places.has(target)));
   return seconds;
 }
 
 /** The outline of what is within `minutes`, or null when `from` isn't covered. */
 export async function findOutline(ask: Ask, from: Point, mode: StreetMode, minutes: number): Promise<Polygon[] | null> {
+  // Far from any road, Valhalla doesn't refuse: it draws a speck around the point.
+  const start = (await findPlaces(ask, [from], mode)).get(from);
+  if (!start) return null;
   const answer = await ask("isochrone", {
-    locations: [place(from)],
+    locations: [start],
     costing: COSTING[mode],
     contours: [{ time: Math.min(minutes, MAX_CONTOUR_MINUTES) }],
     polygons: true,

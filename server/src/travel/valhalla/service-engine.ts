@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import * as v from "valibot";
+import { fault } from "../fault";
 import { type Engine, meansNoRoute, NoRoute } from "./engine";
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -9,13 +10,15 @@ const STATUS_INTERVAL_MS = 5 * 60 * 1000;
 const Refusal = v.object({ error_code: v.number(), error: v.string() });
 const Status = v.object({ tileset_last_modified: v.number() });
 
-/** A Valhalla service. The address may have a path and a query, such as an API key. */
+/** A Valhalla service. The address may have a user and password, a path, and a query such as an API key. */
 export async function connectEngine(address: string, log: Pick<Logger, "warn">): Promise<Engine> {
+  const { origin, host, pathname, search, username, password } = new URL(address);
+  const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString("base64");
+  const headers = { "content-type": "application/json", ...(username && { authorization: `Basic ${credentials}` }) };
   const inFlight = new Set<AbortController>();
 
   async function post(action: string, request: object, timeoutMs: number): Promise<unknown> {
-    const url = new URL(address);
-    url.pathname = `${url.pathname.replace(/\/$/, "")}/${action}`;
+    const url = `${origin}${pathname.replace(/\/$/, "")}/${action}${search}`;
     const call = new AbortController();
     const timer = setTimeout(
       () => call.abort(new Error(`Valhalla didn't answer ${action} in ${timeoutMs} ms`)),
@@ -25,7 +28,7 @@ export async function connectEngine(address: string, log: Pick<Logger, "warn">):
     try {
       const response = await fetch(url, {
         method: "POST",
-        headers: { "content-type": "application/json" },
+        headers,
         body: JSON.stringify(request),
         // Requests hold homes, which go to the named service and nowhere else.
         redirect: "error",
@@ -46,13 +49,12 @@ export async function connectEngine(address: string, log: Pick<Logger, "warn">):
   async function checkEdition(): Promise<void> {
     try {
       edition = v.parse(Status, await post("status", {}, STATUS_TIMEOUT_MS)).tileset_last_modified;
-    } catch (err) {
-      log.warn({ err }, "VALHALLA_URL doesn't answer as a Valhalla service; check the address and the service");
+    } catch (error) {
+      log.warn(fault(error), "VALHALLA_URL doesn't answer as a Valhalla service; check the address and the service");
     }
   }
   await checkEdition();
   const poll = setInterval(checkEdition, STATUS_INTERVAL_MS).unref();
-  const { host } = new URL(address);
 
   return {
     networkId: () => `${host}/${edition}`,

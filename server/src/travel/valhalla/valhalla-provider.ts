@@ -5,7 +5,8 @@ import { formulaLeg, formulaReach } from "../formula-provider";
 import type { Lane, TravelTimeProvider } from "../provider";
 import type { Minutes } from "../travel";
 import type { Engine } from "./engine";
-import { findDurations, findOutline, findRoute, SNAP_METERS } from "./requests";
+import { SNAP_METERS } from "./places";
+import { findDurations, findOutline, findRoute } from "./requests";
 
 /** In each lane. Past it, a request fails at once and the formula answers. */
 export const MAX_WAITING = 64;
