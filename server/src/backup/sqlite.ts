@@ -3,6 +3,7 @@ import { mkdir, rename } from "node:fs/promises";
 import Database from "better-sqlite3";
 import { copySqlite, safetyCopyPath, sqlitePath } from "../db/files";
 import { MIGRATION_TABLE, refuseNewerRelease } from "../db/migrate";
+import { isBusy } from "../db/sqlite";
 import { OperatorError } from "../operator-error";
 import { type BackupEngine, damagedBackup, stillRunning } from "./engine";
 
@@ -18,7 +19,7 @@ export function openAlone(path: string): Database.Database {
     handle.exec("pragma locking_mode = exclusive; begin exclusive; commit");
   } catch (error) {
     // Any other error is a damaged file, which is what a restore is for.
-    if (error instanceof Database.SqliteError && error.code.startsWith("SQLITE_BUSY")) throw stillRunning();
+    if (isBusy(error)) throw stillRunning();
   }
   return handle;
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import { Mutex } from "async-mutex";
 import Database from "better-sqlite3";
 import {
@@ -14,6 +15,7 @@ import { LRUCache } from "lru-cache";
 
 const PRAGMAS = ["journal_mode = WAL", "synchronous = FULL", "foreign_keys = ON", "secure_delete = ON"];
 const BUSY_TIMEOUT_MS = 10_000;
+const BUSY_PAUSE_MS = 2;
 
 /** SQLite stores these two types as a number and as text; PostgreSQL's driver decodes them itself. */
 const DECODERS: Record<string, (stored: unknown) => unknown> = {
@@ -50,10 +52,27 @@ function openHandle(path: string) {
   return { handle, run };
 }
 
+export const isBusy = (error: unknown): boolean =>
+  error instanceof Database.SqliteError && error.code.startsWith("SQLITE_BUSY");
+
+/** Waits out another process's write. SQLite's own waiting would stop this process from answering anyone. */
+async function whenUnlocked<Result>(write: () => Result): Promise<Result> {
+  const deadline = performance.now() + BUSY_TIMEOUT_MS;
+  while (true) {
+    try {
+      return write();
+    } catch (error) {
+      if (!isBusy(error) || performance.now() > deadline) throw error;
+      await setTimeout(BUSY_PAUSE_MS);
+    }
+  }
+}
+
 /** Writes take turns on one connection while reads use another, as they would on PostgreSQL. */
 function sqliteDriver(path: string): Driver {
   const writer = openHandle(path);
   const reader = openHandle(path);
+  writer.handle.pragma("busy_timeout = 0");
   const writeTurn = new Mutex();
   let inTransaction: DatabaseConnection | undefined;
 
@@ -72,7 +91,7 @@ function sqliteDriver(path: string): Driver {
         async executeQuery(query) {
           if (connection === inTransaction) return writer.run(query);
           if (query.query.kind === "SelectQueryNode") return reader.run(query);
-          return writeTurn.runExclusive(() => writer.run(query));
+          return writeTurn.runExclusive(() => whenUnlocked(() => writer.run(query)));
         },
         streamQuery() {
           throw new Error("Read large results a page at a time.");
@@ -84,7 +103,7 @@ function sqliteDriver(path: string): Driver {
       await writeTurn.acquire();
       inTransaction = connection;
       // A plain BEGIN fails, rather than waits, when another process writes first.
-      writer.handle.exec("begin immediate");
+      await whenUnlocked(() => writer.handle.exec("begin immediate"));
     },
     async commitTransaction(connection) {
       writer.handle.exec("commit");
