@@ -5,7 +5,7 @@ import { cp, mkdir, mkdtemp, readdir, readFile, rm, symlink } from "node:fs/prom
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { after, describe, test } from "node:test";
-import { AndroidConfig } from "expo/config-plugins.js";
+import configPlugins from "expo/config-plugins.js";
 import { expo } from "./expo";
 
 const PLATFORMS = ["ios", "android"];
@@ -121,7 +121,9 @@ async function androidPermissions(project: string): Promise<string[]> {
   const paths = [join(project, "android/app"), ...libraries].map((folder) =>
     join(folder, "src/main/AndroidManifest.xml"),
   );
-  const manifests = await Promise.all(paths.filter(existsSync).map(AndroidConfig.Manifest.readAndroidManifestAsync));
+  const manifests = await Promise.all(
+    paths.filter(existsSync).map(configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync),
+  );
   const entries = manifests.flatMap(({ manifest }) => manifest["uses-permission"] ?? []).map(({ $ }) => $);
   const removed = entries.filter((entry) => entry["tools:node"] === "remove").map((entry) => entry["android:name"]);
   const kept = entries.map((entry) => entry["android:name"]).filter((name) => !removed.includes(name));

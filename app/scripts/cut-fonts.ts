@@ -9,9 +9,11 @@ const range = (first: number, last: number) =>
 const WEB_LETTERS = `${range(0x20, 0xff)}–—‘’“”•…€™←→−≈≤≥`;
 const PHONE_LETTERS = WEB_LETTERS + range(0x100, 0x36f) + range(0x1e00, 0x1eff);
 
-/** Overpass sits a tenth of an em high in its line, which shows in every button and beside every icon. */
-function centreOnLine(font: Buffer): Buffer {
+function mend(font: Buffer): Buffer {
   const table = (tag: string) => font.readUInt32BE(font.indexOf(tag) + 8);
+  // Its glyph classes call the middle dot a combining mark, which has no width. Without them, Unicode's are used.
+  font.writeUInt16BE(0, table("GDEF") + 4);
+  // It sits a tenth of an em high in its line, which shows in every button and beside every icon.
   const drop = Math.round(font.readUInt16BE(table("head") + 18) / 10);
   const ascentsAndDescents = [table("hhea") + 4, table("hhea") + 6, table("OS/2") + 68, table("OS/2") + 70];
   for (const offset of ascentsAndDescents) font.writeInt16BE(font.readInt16BE(offset) + drop, offset);
@@ -19,7 +21,7 @@ function centreOnLine(font: Buffer): Buffer {
 }
 
 for (const [weight, name] of Object.entries(SOURCES)) {
-  const font = centreOnLine(readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/overpass/${name}.ttf`))));
+  const font = mend(readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/overpass/${name}.ttf`))));
   // Names 16 and 17 tell iOS that both weights are one family.
   const forPhones = await subsetFont(font, PHONE_LETTERS, { targetFormat: "sfnt", preserveNameIds: [13, 14, 16, 17] });
   writeFileSync(`assets/overpass-${weight}.ttf`, forPhones);

@@ -5,6 +5,7 @@ import { useLanguage } from "../i18n/language";
 import { formatDay, shiftMonth, weeksOf } from "./days";
 import type { FieldProps } from "./field";
 import { IconButton } from "./icon-button";
+import { arrowsAmongRadios } from "./keys";
 import { Row, Stack } from "./layout";
 import { PickerField } from "./picker-field";
 import { Press } from "./press";
@@ -96,7 +97,7 @@ function Calendar({ value, onChange, min, max }: CalendarProps) {
           </Text>
         ))}
       </Row>
-      <View role="radiogroup" aria-label={title} style={{ minHeight: 6 * sizes.target }}>
+      <View role="radiogroup" aria-label={title} {...arrowsAmongRadios(7)} style={{ minHeight: 6 * sizes.target }}>
         {weeks.map((week) => (
           <Row key={week[0]} gap={0}>
             {week.map(cell)}

@@ -43,7 +43,7 @@ export function Chip({
       {...rest}
       role={role}
       accessibilityRole={role}
-      {...(role !== "button" && { "aria-checked": selected, ...onKeys({ " ": onPress }) })}
+      {...(role !== "button" && { "aria-checked": selected, ...onKeys({ " ": () => onPress() }) })}
       onPress={() => onPress()}
       activeOpacity={0.6}
       size={sizes.target}

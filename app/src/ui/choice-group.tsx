@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Chip } from "./chip";
 import { describedAs, Field, type FieldProps } from "./field";
 import { Icon, type IconName } from "./icon";
+import { arrowsAmongRadios } from "./keys";
 import { Row, Stack } from "./layout";
 import { Press } from "./press";
 import { Text } from "./text";
@@ -63,6 +64,7 @@ function Choices<Value>({ options, layout = "chips", kind, isChosen, onChoose, r
         ref={ref}
         role={kind === "radio" ? "radiogroup" : "group"}
         {...describedAs(id, field)}
+        {...(kind === "radio" && arrowsAmongRadios())}
         tabIndex={-1}
         style={[{ gap: 8 }, layout !== "rows" && { flexDirection: "row", flexWrap: "wrap" }]}
       >

@@ -24,7 +24,7 @@ function partsOf(date: string): Parts {
 const dateOf = ({ year, month, day }: Parts) =>
   year || month || day ? `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}` : "";
 
-interface BirthDateFieldProps extends FieldProps {
+interface DateFieldProps extends FieldProps {
   /** YYYY-MM-DD. While it is incomplete it is no real date, and the form's schema refuses it. */
   value: string | undefined;
   onChange(date: string): void;
@@ -32,7 +32,7 @@ interface BirthDateFieldProps extends FieldProps {
 }
 
 /** A birth date is quicker typed than found in a calendar. It is read back in words, as day and month are easily swapped. */
-export function DateField({ value = "", onChange, onSubmit, ref, ...field }: BirthDateFieldProps) {
+export function DateField({ value = "", onChange, onSubmit, ref, ...field }: DateFieldProps) {
   const id = useId();
   const t = useKitText();
   const language = useLanguage();

@@ -22,7 +22,7 @@ export function Press({ role = "button", onPress, filled, disabled, style, ...re
       role={role}
       disabled={disabled}
       onPress={() => onPress?.()}
-      {...(role !== "button" && !disabled && onKeys({ " ": onPress }))}
+      {...(role !== "button" && !disabled && onKeys({ " ": () => onPress?.() }))}
       {...rest}
       style={({ pressed, hovered }) => [style, !disabled && (pressed || hovered) && feedback(pressed)]}
     />

@@ -48,7 +48,7 @@ export function TextLink({ onPress, ...rest }: Omit<TextProps, "onPress"> & { on
       color="accent"
       style={{ textDecorationLine: "underline" }}
       onPress={() => onPress()}
-      {...onKeys({ Enter: onPress })}
+      {...onKeys({ Enter: () => onPress() })}
       {...rest}
     />
   );

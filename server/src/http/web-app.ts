@@ -4,6 +4,7 @@ import { notFound } from "@local-job-map/core/contract/refusal";
 import type { FastifyInstance } from "fastify";
 import { packagePath } from "../assets";
 import type { Services } from "../services";
+import { serveAppLinks } from "./app-links";
 
 /** Bundles have a hash of their content in their name. The page and the service worker announce a release. */
 function cachingOf(path: string): string {
@@ -15,7 +16,8 @@ function cachingOf(path: string): string {
 const NOT_A_PAGE = /^\/(api|map|\.well-known)\/|^[^?]*\.\w+(\?|$)/;
 
 /** Serves the web build. The app routes any page address that the server doesn't know. */
-export async function serveWebApp(server: FastifyInstance, _services: Services): Promise<void> {
+export async function serveWebApp(server: FastifyInstance, { settings }: Services): Promise<void> {
+  serveAppLinks(server, settings);
   await server.register(fastifyStatic, {
     root: packagePath("dist/web"),
     preCompressed: true,
