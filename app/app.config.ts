@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 import { withAndroidManifest, withInfoPlist } from "expo/config-plugins";
 import { require as requireSource } from "tsx/cjs/api";
+import { version } from "./package.json";
 import { requirePhoneSettings } from "./phone-settings";
 
 // Expo compiles only this file, not the TypeScript that it imports.
@@ -36,6 +37,7 @@ const fonts = [400, 800].map((weight) => ({ weight, path: `./assets/overpass-${w
 const config: ExpoConfig = {
   name: "Local Job Map",
   slug: "local-job-map",
+  version,
   scheme: "localjobmap",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
