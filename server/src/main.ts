@@ -2,6 +2,8 @@ import { Command } from "commander";
 import { version } from "../../package.json";
 import { explain } from "./cli/advice";
 import { backupCommand, moveCommand, restoreCommand } from "./cli/backup";
+import { downloadAddressesCommand } from "./cli/download-addresses";
+import { importAddressesCommand } from "./cli/import-addresses";
 import { importStreetsCommand } from "./cli/import-streets";
 import { reviewerCommand } from "./cli/reviewer";
 import { serveCommand } from "./cli/serve";
@@ -15,7 +17,13 @@ const program = new Command("local-job-map")
   .showHelpAfterError("Add --help to see the commands.")
   .addCommand(serveCommand)
   .addCommand(reviewerCommand)
-  .addCommand(new Command("import").description("load map data").addCommand(importStreetsCommand))
+  .addCommand(
+    new Command("import")
+      .description("load map data")
+      .addCommand(importAddressesCommand)
+      .addCommand(importStreetsCommand),
+  )
+  .addCommand(new Command("download").description("fetch and load public data").addCommand(downloadAddressesCommand))
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
   .addCommand(moveCommand);

@@ -13,6 +13,7 @@ import { seeder } from "./seed";
 export const PROGRAM = packagePath("server/bin/local-job-map.js");
 
 interface ProductOptions {
+  program?: string;
   /** Options for `serve`. */
   options?: string[];
   env?: Record<string, string | undefined>;
@@ -21,18 +22,18 @@ interface ProductOptions {
 }
 
 /** The built program's `serve`, in a process of its own. */
-export async function startProduct({ options = [], env = {}, ...given }: ProductOptions = {}) {
+export async function startProduct({ program = PROGRAM, options = [], env = {}, ...given }: ProductOptions = {}) {
   const dataDir = given.dataDir ?? (await mkdtemp(join(tmpdir(), "local-job-map-")));
-  const child = spawn(process.execPath, [PROGRAM, "serve", "--port", "0", "--data", dataDir, ...options], {
+  const child = spawn(process.execPath, [program, "serve", "--port", "0", "--data", dataDir, ...options], {
     env: { ...process.env, ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });
-  const exited = once(child, "exit");
+  const exited = once(child, "close");
   const output = createInterface(child.stdout);
   const lines: string[] = [];
   output.on("line", (line) => {
     lines.push(line);
-    if (line.includes('"stack"')) console.error(line);
+    if (line.includes('"request failed"')) console.error(line.slice(0, 600));
   });
 
   /** Waits for a line of standard output that matches and hasn't been taken yet. */
@@ -57,6 +58,8 @@ export async function startProduct({ options = [], env = {}, ...given }: Product
     dataDir,
     db,
     child,
+    /** What it has printed and nobody has taken. */
+    lines,
     client,
     seed: seeder({ db, now: Date.now, signer: createSigner(signingKey) }, client),
     mailTo,
