@@ -1,0 +1,48 @@
+import type { JobSummary } from "@local-job-map/core/contract/jobs";
+import type { Bbox } from "@local-job-map/core/rules/distance";
+import { type Sort, sortKey } from "@local-job-map/core/rules/filters";
+import type { Place } from "../../db/paging";
+import type { LiveJobs, Search } from "./live-jobs";
+
+interface Ranking {
+  sort: Sort;
+  limit: number;
+  after?: Place;
+  bbox?: Bbox;
+}
+
+interface Ranked {
+  key: number;
+  job: JobSummary;
+}
+
+const precedes = (key: number, id: string, other: Ranked) =>
+  key < other.key || (key === other.key && id < other.job.id);
+
+/** The first `limit` matches past `after`, and how many match in all, without sorting the rest. */
+export function rank(jobs: LiveJobs, search: Search, { sort, limit, after, bbox }: Ranking) {
+  const [afterKey, afterId] = after ?? [Number.NEGATIVE_INFINITY, ""];
+  const best: Ranked[] = [];
+  let worstKept = Number.POSITIVE_INFINITY;
+  let total = 0;
+
+  jobs.search(search, bbox, (slot, _x, _y, distance, pay) => {
+    total++;
+    const key = sortKey(sort, distance, pay, sort === "newest" ? jobs.summary(slot).liveAt : 0);
+    if (key > worstKept || key < afterKey) return;
+    const job = jobs.summary(slot);
+    if (key === afterKey && job.id <= afterId) return;
+
+    let [low, high] = [0, best.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (precedes(key, job.id, best[middle] as Ranked)) high = middle;
+      else low = middle + 1;
+    }
+    if (low === limit) return;
+    best.splice(low, 0, { key, job });
+    if (best.length > limit) best.pop();
+    if (best.length === limit) worstKept = (best[limit - 1] as Ranked).key;
+  });
+  return { best, total };
+}
