@@ -87,7 +87,7 @@ test("the app installs, starts with no network and takes up a new release", asyn
   await test.step("offline, any page of the app starts, and the server's own pages are left alone", async () => {
     gateway.state.cut = true;
     await devtools.send("Network.clearBrowserCache");
-    for (const path of ["/jobs/1", "/unsubscribe?token=1", "/sitemap.xml", "/api/openapi.json"]) {
+    for (const path of ["/jobs/1", "/unsubscribe?token=1", "/privacy", "/sitemap.xml", "/api/openapi.json"]) {
       const tab = await page.context().newPage();
       await expect(tab.goto(gateway.url + path)).rejects.toThrow("net::");
       await tab.close();

@@ -35,12 +35,15 @@ async function compress(file: string) {
 console.log(await expo(["export", "--platform", "web", "--output-dir", out]));
 await rm(join(out, "metadata.json"));
 
+// Libraries bring a hundred small pictures that no screen shows, and each would cost a request.
+const filesToStore = (await listFiles()).filter((file) => !relative(out, file).includes("node_modules"));
+
 await build({
   entryPoints: ["scripts/service-worker.ts"],
   outdir: out,
   bundle: true,
   minify: true,
-  define: { RELEASE_FILES: JSON.stringify(await Promise.all((await listFiles()).map(precacheEntry))) },
+  define: { RELEASE_FILES: JSON.stringify(await Promise.all(filesToStore.map(precacheEntry))) },
 });
 
 if (!values.quick) {

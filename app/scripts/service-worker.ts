@@ -8,7 +8,10 @@ import { StaleWhileRevalidate } from "workbox-strategies";
 declare const RELEASE_FILES: { url: string; revision: string }[];
 declare const self: ServiceWorkerGlobalScope;
 
-const SERVER_PAGES = [/^\/(api|jobs|unsubscribe|metrics|\.well-known)(\/|\?|$)/, /^\/(sitemap|robots)/];
+const SERVER_PAGES = [
+  /^\/(api|jobs|unsubscribe|terms|privacy|contact|healthz|metrics|\.well-known)(\/|\?|$)/,
+  /^\/(sitemap|robots)/,
+];
 
 /** How long a weak signal may hold up the start before the stored page is used. */
 const PAGE_TIMEOUT_MS = 2500;
