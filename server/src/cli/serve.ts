@@ -30,7 +30,7 @@ export const serveCommand = dataCommand("serve", "serve the API and the web app"
     const dataDir = demo && command.getOptionValueSource("data") === "default" ? join(data, "demo") : data;
     const services = await openServices({ dataDir, demo, settings: readSettings(process.env) });
 
-    const application = await startApplication(services, { port, host });
+    const application = await startApplication(services, { port, host, samplePostings: postings });
     const stopTasks = startTasks(services, application.tasks);
     console.log(`Local Job Map is running at ${application.url}`);
 
