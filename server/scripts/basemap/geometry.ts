@@ -40,3 +40,24 @@ export function smoothRing(ring: Position[]): Position[] {
   const closed = (open: Position[]) => [...open, ...open.slice(0, 1)];
   return closed(cutCorners(closed(cutCorners(ring))));
 }
+
+/** Joins lines that meet end to end. A highway comes in short pieces, and a shield needs a long one. */
+export function joinLines(lines: Position[][]): Position[][] {
+  const byEnd = new Map<string, Position[]>();
+  const joined = new Set<Position[]>();
+  const endsOf = (line: Position[]) => [`${line[0]}`, `${line.at(-1)}`];
+
+  function withNeighbourAtEnd(line: Position[]): Position[] {
+    const end = `${line.at(-1)}`;
+    const next = byEnd.get(end);
+    if (!next || !joined.delete(next)) return line;
+    return line.concat((`${next[0]}` === end ? next : next.toReversed()).slice(1));
+  }
+
+  for (const piece of lines) {
+    const line = withNeighbourAtEnd(withNeighbourAtEnd(piece).toReversed());
+    joined.add(line);
+    for (const end of endsOf(line)) byEnd.set(end, line);
+  }
+  return [...joined];
+}

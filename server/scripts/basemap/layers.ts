@@ -3,7 +3,7 @@ import type { Feature, GeoJsonProperties, Geometry, Point, Position } from "geoj
 import { mesh } from "topojson-client";
 import { CITY_RIVERS, outsideCity } from "./city-rivers";
 import { countyOutlines } from "./coverage";
-import { linesOf, polygonsOf, smoothLine, smoothRing, zoomToSee } from "./geometry";
+import { joinLines, linesOf, polygonsOf, smoothLine, smoothRing, zoomToSee } from "./geometry";
 import { naturalEarth } from "./sources";
 
 export interface Layer {
@@ -49,33 +49,41 @@ const ROAD_KINDS: Record<string, [kind: string, from: number]> = {
 };
 const NETWORKS: Record<string, string> = { Interstate: "interstate", Federal: "federal" };
 
-const roads = (lines: Feature[]) =>
-  lines.flatMap(({ geometry, properties: road }) => {
-    if (road?.country !== "United States") return [];
-    const [kind, from] = ROAD_KINDS[road.type] ?? [];
-    if (!kind || !from) return [];
+function roads(pieces: Feature[]): Feature[] {
+  const routes = new Map<string, { from: number; properties: GeoJsonProperties; lines: Position[][] }>();
+  for (const { geometry, properties: road } of pieces) {
+    const [kind, zoom] = ROAD_KINDS[road?.type] ?? [];
+    if (road?.country !== "United States" || !kind || !zoom) continue;
     // Business loops and bypasses ("BUS30") get no shield.
     const numbered = /^(E-)?\d{1,3}[A-Z]?$/.test(road.number);
-    const shield = numbered && { ref: road.number, network: NETWORKS[road.class] ?? "state" };
-    return feature(geometry, road.class === "Interstate" ? 4 : from, { kind, ...shield });
-  });
+    const properties = { kind, ...(numbered && { ref: road.number, network: NETWORKS[road.class] ?? "state" }) };
+    const from = road.class === "Interstate" ? 4 : zoom;
+    const key = JSON.stringify([from, properties, road.state]);
+    const route = routes.get(key) ?? { from, properties, lines: [] as Position[][] };
+    route.lines.push(...linesOf(geometry));
+    routes.set(key, route);
+  }
+  return [...routes.values()].flatMap(({ from, properties, lines }) =>
+    joinLines(lines).map((coordinates) => feature({ type: "LineString", coordinates }, from, properties)),
+  );
+}
 
 const RIVER_METERS: Record<string, number> = { Columbia: 750, Willamette: 280, "Cherry Creek": 20 };
 
 function rivers(coarse: Feature[]): Feature[] {
-  const river = (name: string, line: Position[], from: number, exact: boolean) =>
-    feature({ type: "LineString", coordinates: smoothLine(line) }, from, {
+  const river = (name: string, line: Position[], exact: boolean) =>
+    feature({ type: "LineString", coordinates: smoothLine(line) }, 5, {
       name,
       exact,
       meters: RIVER_METERS[name] ?? 50,
     });
   return [
-    ...[...CITY_RIVERS].map(([name, course]) => river(name, course, 5, true)),
+    ...[...CITY_RIVERS].map(([name, course]) => river(name, course, true)),
     ...coarse.flatMap(({ geometry, properties }) => {
       const name: string = properties?.name?.replaceAll("\0", "") ?? "";
       return linesOf(geometry)
         .flatMap((line) => outsideCity(name, line))
-        .map((line) => river(name, line, 5, false));
+        .map((line) => river(name, line, false));
     }),
   ];
 }
@@ -108,7 +116,6 @@ function towns(): Feature[] {
 
 export async function readLayers(sources: string): Promise<Layer[]> {
   const read = (name: string) => naturalEarth(sources, name);
-  const railways = await read("cultural/ne_10m_railroads_north_america");
   const borders = await read("cultural/ne_10m_admin_0_boundary_lines_land");
   return [
     { name: "urban", features: builtUpAreas(await read("cultural/ne_10m_urban_areas")) },
@@ -117,7 +124,6 @@ export async function readLayers(sources: string): Promise<Layer[]> {
       features: water([...(await read("physical/ne_10m_ocean")), ...(await read("physical/ne_10m_lakes"))]),
     },
     { name: "river", features: rivers(await read("physical/ne_10m_rivers_lake_centerlines")) },
-    { name: "rail", features: railways.map(({ geometry }) => feature(geometry, 9)) },
     { name: "road", features: roads(await read("cultural/ne_10m_roads_north_america")) },
     {
       name: "boundary",

@@ -54,7 +54,6 @@ const ground = (colors: Palette): LayerSpecification[] => [
     { ...base("boundary"), filter: ofKind("state"), maxzoom: 12 },
     { "line-color": colors.state, "line-dasharray": [4, 2, 0.5, 2], "line-opacity": byZoom([10, 1], [12, 0]) },
   ),
-  line("rail", base("rail"), { "line-color": colors.rail, "line-dasharray": [5, 2.5], "line-opacity": FADES_CLOSE_UP }),
 ];
 
 function highways(colors: Palette, opacity: ExpressionSpecification | number): LayerSpecification[] {
