@@ -65,3 +65,7 @@ export function serviceAreaOf({ county, zip }: { county: string; zip: string }):
       area.states.includes(county.slice(0, 2)) || area.counties.includes(county) || area.zips[county]?.includes(zip),
   );
 }
+
+/** Outside the areas, where nothing can be posted, UTC. */
+export const timeZoneOf = (id: ServiceAreaId | null): string =>
+  SERVICE_AREAS.find((area) => area.id === id)?.timeZone ?? "UTC";

@@ -10,8 +10,6 @@ export interface ConfirmedPlace extends Point {
   state: string;
   zip: string;
   serviceAreaId: ServiceAreaId | null;
-  /** The service area's. Outside them, where nothing can be posted, UTC. */
-  timeZone: string;
 }
 
 const EXACT_REACH_METERS = 1_000;
@@ -39,7 +37,7 @@ export function confirmPlace(
   const { city = "", state = "" } = match ?? atPin ?? {};
   const zip = (match ? zipOf(match, typed, atPin) : atPin?.zip) ?? "";
   const area = serviceAreaOf({ county: geocoder.countyAt(pin) ?? "", zip });
-  return { ...pin, street, city, state, zip, serviceAreaId: area?.id ?? null, timeZone: area?.timeZone ?? "UTC" };
+  return { ...pin, street, city, state, zip, serviceAreaId: area?.id ?? null };
 }
 
 function matchInReach(matches: Match[], pin: Point): Match | undefined {

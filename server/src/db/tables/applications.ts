@@ -1,4 +1,7 @@
-import type { ApplicationStatus, Outcome } from "@local-job-map/core/rules/application-status";
+import type { ApplicationStatus, MessageKind, Outcome } from "@local-job-map/core/rules/application-status";
+import type { JSONColumnType } from "kysely";
+
+export type Side = "seeker" | "employer";
 
 export interface ApplicationTables {
   applications: {
@@ -12,15 +15,33 @@ export interface ApplicationTables {
     seekerZip: string;
     status: ApplicationStatus;
     outcome: Outcome | null;
+    /** Apart from `closed`, since a hired applicant's thread stays writable. */
+    readOnly: boolean;
+    /** Of the newest message. The application itself is 0. */
+    lastPosition: number;
+    seekerReadTo: number;
+    seekerUnread: number;
+    employerReadTo: number;
+    employerUnread: number;
     createdAt: number;
+    activeAt: number;
   };
   messages: {
     id: string;
     applicationId: string;
-    /** Counts from 1 in each thread. */
     position: number;
-    senderId: string;
+    sender: Side;
+    kind: MessageKind;
     body: string;
     sentAt: number;
   };
+  interviews: {
+    applicationId: string;
+    place: string;
+    times: JSONColumnType<number[]>;
+    minutes: number;
+    chosenTime: number | null;
+  };
+  /** Between two accounts, so it holds for all of their threads. */
+  blocks: { blockerId: string; blockedId: string };
 }

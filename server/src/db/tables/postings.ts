@@ -29,7 +29,7 @@ export interface PostingTables {
     id: string;
     employerId: string;
     locationId: string;
-    /** Shared by one job's copies at several locations, which count once toward trust. */
+    /** Shared by one job's reposts and its copies at other locations, which count once toward trust. */
     jobId: string;
     status: PostingStatus;
     /** Rises with each change; an edit or a review names the version that it saw. */
@@ -53,6 +53,8 @@ export interface PostingTables {
     applyBy: string;
     /** When the apply-by day ends at the location. Queries check it themselves; the status stays `live`. */
     expiresAt: number;
+    /** When to offer an extension. Null once offered. */
+    remindAt: number | null;
 
     /** The place as seekers may know it: an area-only posting has no street, and a rounded point. */
     showFullAddress: boolean;
@@ -67,6 +69,8 @@ export interface PostingTables {
     lastLive: JSONColumnType<StoredJobText | null, string | null, string | null>;
     /** Why staff rejected or removed it. */
     rejectReason: string | null;
+    /** Set while it is in the review queue: pending, or live with signs of a scam. */
+    waitingSince: number | null;
     createdAt: number;
     updatedAt: number;
     /** When it first went live. */

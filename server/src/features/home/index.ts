@@ -14,7 +14,7 @@ const get = handle(home.get, async (_, { db, user }) => {
 });
 
 const set = handle(home.set, async ({ radiusMiles, ...pin }, { db, user, geocoder }) => {
-  const { timeZone: _, ...confirmed } = confirmPlace(geocoder, pin, "home");
+  const confirmed = confirmPlace(geocoder, pin, "home");
   return db.transaction().execute(async (trx) => {
     const old = await findHome(trx, user.id);
     const moved = old?.lat !== pin.lat || old.lng !== pin.lng;

@@ -7,7 +7,9 @@ import { prepareSearch } from "./prepare-search";
 import { rank } from "./rank";
 
 /** Few enough for their routes to be found within the travel deadline. */
-export const JOBS_A_PAGE = 30;
+const JOBS_A_PAGE = 30;
+/** Of long text. A phone stores about 1.5 million in all, so very wordy jobs come fewer at a time. */
+const OFFLINE_CHARACTERS = 700_000;
 
 export const list = handle(contract.list, async ({ filters, sort, cursor, bbox, mode }, context) => {
   const after = cursor ? fromCursor(cursor) : undefined;
@@ -35,8 +37,12 @@ export const nearest = handle(contract.nearest, async (_, context) => {
   const { best, total } = rank(jobs, search, { sort: "distance", limit: OFFLINE_JOBS });
   const ids = best.map(({ job }) => job.id);
   const rows = ids.length > 0 ? await selectPostings(context.db).where("postings.id", "in", ids).execute() : [];
-  const items = rows
-    .filter((row) => isOpen(row, context.now()))
-    .map((row) => ({ ...jobTextOf(row), id: row.id, liveAt: row.liveAt ?? 0, expiresAt: row.expiresAt }));
+  const open = new Map(rows.filter((row) => isOpen(row, context.now())).map((row) => [row.id, row]));
+  let room = OFFLINE_CHARACTERS;
+  const items = ids.flatMap((id) => {
+    const row = open.get(id);
+    room -= row ? row.description.length + row.benefits.length : 0;
+    return row && room >= 0 ? { ...jobTextOf(row), id, liveAt: row.liveAt ?? 0, expiresAt: row.expiresAt } : [];
+  });
   return { items, total };
 });

@@ -52,6 +52,7 @@ export async function createPostingTables(schema: Schema): Promise<void> {
     .addColumn("minimumAge", "integer", required)
     .addColumn("applyBy", "text", required)
     .addColumn("expiresAt", "bigint", required)
+    .addColumn("remindAt", "bigint")
     .addColumn("showFullAddress", "boolean", required)
     .addColumn("street", "text")
     .addColumn("city", "text", required)
@@ -61,12 +62,15 @@ export async function createPostingTables(schema: Schema): Promise<void> {
     .addColumn("lng", "double precision", required)
     .addColumn("lastLive", "json")
     .addColumn("rejectReason", "text")
+    .addColumn("waitingSince", "bigint")
     .addColumn("createdAt", "bigint", required)
     .addColumn("updatedAt", "bigint", required)
     .addColumn("liveAt", "bigint")
     .execute();
   await schema.createIndex("postingsByRevision").on("postings").columns(["revision", "id"]).execute();
   await schema.createIndex("postingsByEmployer").on("postings").columns(["employerId", "createdAt", "id"]).execute();
+  await schema.createIndex("postingsByTitle").on("postings").columns(["employerId", "title"]).execute();
   await schema.createIndex("postingsByLocation").on("postings").columns(["locationId"]).execute();
-  await schema.createIndex("postingsByStatus").on("postings").columns(["status", "expiresAt"]).execute();
+  await schema.createIndex("postingsByReminder").on("postings").columns(["remindAt"]).execute();
+  await schema.createIndex("postingsByWait").on("postings").columns(["waitingSince", "id"]).execute();
 }
