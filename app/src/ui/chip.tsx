@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import LibChip from "react-native-ui-lib/chip";
 import { Icon, type IconName } from "./icon";
 import { onKeys } from "./keys";
@@ -83,5 +83,33 @@ export function ChipBar({ children }: { children: ReactNode }) {
     >
       {children}
     </ScrollView>
+  );
+}
+
+interface FilterChipsProps<Value> {
+  label: string;
+  /** The first chip, which chooses no value. */
+  all: string;
+  options: { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange(value: Value | undefined): void;
+}
+
+/** Narrows a list to one value. */
+export function FilterChips<Value>({ label, all, options, value, onChange }: FilterChipsProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ChipBar>
+        {[{ value: undefined, label: all }, ...options].map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ChipBar>
+    </View>
   );
 }

@@ -55,15 +55,16 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   const { control, getValues, setValue, reset, formState } = useForm<Input>({ defaultValues });
   useWatch({ control });
   const values = getValues();
-  const [checked, setChecked] = useState(false);
+  /** The schema that the last submit failed, whose problems are shown until they are corrected. */
+  const [failed, setFailed] = useState<v.GenericSchema>();
   const [refused, setRefused] = useState<Problem[]>([]);
   const [busy, setBusy] = useState(false);
   // Two taps can arrive before `busy` is drawn.
   const sending = useRef(false);
   const controls = useRef(new Map<string, Focusable>()).current;
 
-  function check() {
-    const result = v.safeParse(schema, getValues(), { lang: language });
+  function check<Checked>(against: v.GenericSchema<unknown, Checked>) {
+    const result = v.safeParse(against, getValues(), { lang: language });
     return { result, problems: result.issues?.map((issue) => problemOf(issue, language)) ?? [] };
   }
 
@@ -72,10 +73,13 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   }
 
   /** Checks the form and hands it to `action`. Resolves to whether that succeeded. */
-  async function submitTo(action: (values: Output) => unknown): Promise<boolean> {
+  async function submitAs<Checked>(
+    against: v.GenericSchema<unknown, Checked>,
+    action: (values: Checked) => unknown,
+  ): Promise<boolean> {
     if (sending.current) return false;
-    const { result, problems } = check();
-    setChecked(!result.success);
+    const { result, problems } = check(against);
+    setFailed(result.success ? undefined : against);
     setRefused([]);
     if (!result.success) {
       focusFirst(problems);
@@ -102,8 +106,9 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     setRefused((earlier) => earlier.filter(({ path }) => !isWithin(path, name)));
   }
 
+  const submitTo = (action: (values: Output) => unknown) => submitAs(schema, action);
   const submit = () => submitTo(onSubmit);
-  const problems = [...(checked ? check().problems : []), ...refused];
+  const problems = [...(failed ? check(failed).problems : []), ...refused];
   const fieldNames = [...controls.keys()];
 
   /** Props for a control. With `optional`, emptied text is left out rather than sent as "". */
@@ -128,6 +133,8 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     set,
     submit,
     submitTo,
+    /** With a looser schema, as for a draft. */
+    submitAs,
     busy,
     dirty: formState.isDirty,
     /** A problem that belongs to no field on the screen. */
@@ -135,7 +142,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     /** Starts again from the given values, or from the defaults. */
     reset(next?: Input) {
       reset(next);
-      setChecked(false);
+      setFailed(undefined);
       setRefused([]);
     },
   };

@@ -29,3 +29,15 @@ export function arrowsAmongRadios(columns = 1): object {
   };
   return onKeys({ ArrowLeft: step(-1), ArrowRight: step(1), ArrowUp: step(-columns), ArrowDown: step(columns) });
 }
+
+/** Props for around a field of several lines. On a keyboard, Enter sends and Shift+Enter starts a line. */
+export function sendOnEnter(send: () => void): object {
+  if (Platform.OS !== "web" || !matchMedia("(pointer: fine)").matches) return {};
+  return {
+    onKeyDownCapture(event: KeyEvent & { shiftKey: boolean; nativeEvent: { isComposing: boolean } }) {
+      if (event.key !== "Enter" || event.shiftKey || event.nativeEvent.isComposing) return;
+      event.preventDefault();
+      send();
+    },
+  };
+}

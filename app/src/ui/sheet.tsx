@@ -19,10 +19,12 @@ interface SheetProps {
   /** Stays in view under the content. */
   footer?: ReactNode;
   gap?: Space;
+  /** For content with nothing to focus, so that a keyboard can still scroll it. */
+  textOnly?: boolean;
 }
 
 /** Rises from the bottom of a phone, and is a dialog in a wide window. It holds the focus, and gives it back. */
-export function Sheet({ visible = true, title, onClose, children, footer, gap }: SheetProps) {
+export function Sheet({ visible = true, title, onClose, children, footer, gap, textOnly }: SheetProps) {
   const t = useKitText();
   const { colors } = useTheme();
   const wide = useWide();
@@ -50,7 +52,7 @@ export function Sheet({ visible = true, title, onClose, children, footer, gap }:
             <IconButton icon="x" label={t("close")} onPress={onClose} />
           </Row>
           <RowsBringGutters value={false}>
-            <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
+            <ScrollView tabIndex={textOnly ? 0 : undefined} keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
               <Stack gap={gap} padX={sizes.gutter} style={{ paddingBottom: footer ? 4 : 16 }}>
                 {children}
               </Stack>

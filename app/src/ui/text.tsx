@@ -53,3 +53,12 @@ export function TextLink({ onPress, ...rest }: Omit<TextProps, "onPress"> & { on
     />
   );
 }
+
+/** The h1 of a screen that draws no header, for screen readers alone. */
+export function HiddenTitle({ children }: { children: string }) {
+  return (
+    <Heading level={1} style={{ position: "absolute", width: 1, height: 1, overflow: "hidden", opacity: 0 }}>
+      {children}
+    </Heading>
+  );
+}

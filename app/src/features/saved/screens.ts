@@ -1,3 +1,12 @@
 import type { ScreenDeclaration } from "../../navigation/screen";
+import { SavedScreen } from "./saved-screen";
 
-export const savedScreens: ScreenDeclaration[] = [];
+declare module "../../navigation/routes" {
+  interface TabRoutes {
+    Saved: undefined;
+  }
+}
+
+export const savedScreens: ScreenDeclaration[] = [
+  { name: "Saved", path: "saved", title: { en: "Saved", es: "Guardados" }, component: SavedScreen, icon: "bookmark" },
+];
