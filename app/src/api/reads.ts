@@ -14,12 +14,15 @@ interface ReadOptions {
   keepPrevious?: boolean;
   /** False for answers of no use offline, such as suggestions. They aren't stored, and are soon forgotten. */
   keep?: boolean;
+  /** Reads afresh for each visit to the screen, and then only when a write refreshes it. */
+  once?: boolean;
 }
 
-const queryOptions = ({ keepPrevious, keep = true, ...options }: ReadOptions) => ({
+const queryOptions = ({ keepPrevious, keep = true, once, ...options }: ReadOptions) => ({
   ...options,
   meta: { keep },
   ...(!keep && { gcTime: 2 * MINUTE }),
+  ...(once && { gcTime: 0, staleTime: Number.POSITIVE_INFINITY }),
   ...(keepPrevious && { placeholderData: keepPreviousData }),
 });
 

@@ -47,9 +47,5 @@ const AGE_QUESTION =
 
 export const asksForAge = (job: Wording): boolean => AGE_QUESTION.test(plainText(job));
 
-/** What each state expects a posting to say, for the editor's prompts. */
-export const STATE_EXPECTS: Record<string, readonly ("pay" | "benefits" | "deadline")[]> = {
-  CO: ["pay", "benefits", "deadline"],
-  WA: ["pay", "benefits"],
-  CA: ["pay"],
-};
+/** The states that expect pay in a posting, and whether they expect benefits too. Every posting has a deadline. */
+export const STATE_EXPECTS = { CO: { benefits: true }, WA: { benefits: true }, CA: { benefits: false } };

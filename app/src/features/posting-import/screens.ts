@@ -1,3 +1,17 @@
 import type { ScreenDeclaration } from "../../navigation/screen";
+import { ImportScreen } from "./import-screen";
 
-export const postingImportScreens: ScreenDeclaration[] = [];
+declare module "../../navigation/routes" {
+  interface Routes {
+    PostingImport: undefined;
+  }
+}
+
+export const postingImportScreens: ScreenDeclaration[] = [
+  {
+    name: "PostingImport",
+    path: "import",
+    title: { en: "Import postings", es: "Importar anuncios" },
+    component: ImportScreen,
+  },
+];

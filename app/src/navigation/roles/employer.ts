@@ -1,5 +1,5 @@
 import { accountScreens } from "../../features/account/screens";
-import { employerApplicationScreens } from "../../features/applications/screens";
+import { applicantScreens } from "../../features/applications/employer-screens";
 import { businessScreens } from "../../features/business/screens";
 import { messageScreens } from "../../features/messages/screens";
 import { postingImportScreens } from "../../features/posting-import/screens";
@@ -8,7 +8,7 @@ import { postingScreens } from "../../features/postings/screens";
 /** Tabs stand in this order. */
 export const screens = [
   ...postingScreens,
-  ...employerApplicationScreens,
+  ...applicantScreens,
   ...businessScreens,
   ...accountScreens,
   ...postingImportScreens,

@@ -1,6 +1,6 @@
 import { accountScreens } from "../../features/account/screens";
 import { alertScreens } from "../../features/alerts/screens";
-import { seekerApplicationScreens } from "../../features/applications/screens";
+import { applicationScreens } from "../../features/applications/screens";
 import { homeScreens } from "../../features/home/screens";
 import { jobScreens } from "../../features/jobs/screens";
 import { messageScreens } from "../../features/messages/screens";
@@ -10,7 +10,7 @@ import { savedScreens } from "../../features/saved/screens";
 export const screens = [
   ...jobScreens,
   ...savedScreens,
-  ...seekerApplicationScreens,
+  ...applicationScreens,
   ...accountScreens,
   ...homeScreens,
   ...alertScreens,
