@@ -1,11 +1,13 @@
 import type { Bbox, Point } from "./distance";
 import { latOf, lngOf, xOf, yOf } from "./mercator";
 
-/** In screen points. No two markers' centres are closer than a pay pin is wide and high. */
-export const MARKER = { width: 76, height: 40 };
+/** In screen points. The room that each marker gets to itself. */
+export const MARKER = { pinWidth: 76, clusterWidth: 48, height: 44 };
 const CELL = { width: 84, height: 60 };
 /** A big monitor gets bigger cells rather than a bigger answer. */
 const MAX_CELLS = 160;
+/** Up to this many jobs skip the cells, so that each one with room shows its pay. */
+const FEW = 120;
 const SMALLEST_SPAN = 1e-9;
 
 export interface Cluster extends Point {
@@ -27,6 +29,14 @@ class Group {
   y = 0;
   constructor(readonly firstJob: number) {}
 
+  add(x: number, y: number): this {
+    this.count++;
+    this.sumX += x;
+    this.sumY += y;
+    this.cover(x, y);
+    return this;
+  }
+
   cover(x: number, y: number): void {
     if (x < this.left) this.left = x;
     if (x > this.right) this.right = x;
@@ -41,6 +51,7 @@ class Group {
  */
 export class Clustering {
   private readonly groups: (Group | undefined)[];
+  private readonly firstFew: [job: number, x: number, y: number][] = [];
   private readonly unitsPerPoint: number;
   private readonly columnsPerUnit: number;
   private readonly rowsPerUnit: number;
@@ -68,10 +79,8 @@ export class Clustering {
     const cell = row * this.columns + Math.floor(x * this.columnsPerUnit) - this.firstColumn;
     this.groups[cell] ??= new Group(job);
     const group = this.groups[cell];
-    group.count++;
-    group.sumX += x;
-    group.sumY += y;
-    group.cover(x, y);
+    group.add(x, y);
+    if (this.firstFew.length <= FEW) this.firstFew.push([job, x, y]);
   }
 
   finish(): { total: number; pins: number[]; clusters: Cluster[] } {
@@ -85,12 +94,21 @@ export class Clustering {
 
   /** Bigger groups stay where they are, and take in any that would overlap them. */
   private withoutOverlaps(): Group[] {
-    const [apartX, apartY] = [MARKER.width * this.unitsPerPoint, MARKER.height * this.unitsPerPoint];
+    const groups =
+      this.firstFew.length <= FEW
+        ? this.firstFew.sort((a, b) => a[2] - b[2] || a[1] - b[1]).map(([job, x, y]) => new Group(job).add(x, y))
+        : this.groups.filter((cell) => cell !== undefined).sort((a, b) => b.count - a.count);
+    const apartY = MARKER.height * this.unitsPerPoint;
+    const halfWidth = ({ count }: Group) =>
+      ((count === 1 ? MARKER.pinWidth : MARKER.clusterWidth) * this.unitsPerPoint) / 2;
     const markers: Group[] = [];
-    for (const group of this.groups.filter((cell) => cell !== undefined).sort((a, b) => b.count - a.count)) {
+    for (const group of groups) {
       group.x = group.sumX / group.count;
       group.y = group.sumY / group.count;
-      const host = markers.find(({ x, y }) => Math.abs(y - group.y) < apartY && Math.abs(x - group.x) < apartX);
+      const host = markers.find(
+        (marker) =>
+          Math.abs(marker.y - group.y) < apartY && Math.abs(marker.x - group.x) < halfWidth(marker) + halfWidth(group),
+      );
       if (host) {
         host.count += group.count;
         host.cover(group.left, group.top);
