@@ -1,6 +1,6 @@
 import { characterCount } from "@local-job-map/core/contract/fields";
 import { type ReactNode, useId, useState } from "react";
-import { type TextInputProps, View } from "react-native";
+import { Platform, type TextInputProps, View } from "react-native";
 import LibTextField from "react-native-ui-lib/textField";
 import { describedAs, Field, type FieldProps, fieldBox } from "./field";
 import { Icon, type IconName } from "./icon";
@@ -89,6 +89,7 @@ export function TextField(props: TextFieldProps) {
           value={text}
           onChangeText={onChange}
           multiline={!!lines}
+          {...(Platform.OS === "web" && lines && { rows: lines })}
           secureTextEntry={secret && !revealed}
           // Enter keeps the focus, so that a refused value can be corrected at once.
           blurOnSubmit={kind === "search"}

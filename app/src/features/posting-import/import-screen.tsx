@@ -86,7 +86,7 @@ export function ImportScreen() {
         title={ready ? t("ready", { count: checked.rows.length }) : t("problems", { count: faulty.length })}
         text={ready ? checked.fileName : t("nothingImported")}
       >
-        <Button compact variant="secondary" label={t("other")} onPress={choose} />
+        {ready && <Button compact variant="secondary" label={t("other")} onPress={choose} />}
       </Banner>
     </Stack>
   );

@@ -103,7 +103,7 @@ export function readRow(
       : (kept.showFullAddress ?? true),
   };
 
-  const result = v.safeParse(PostingForm, typed, { lang: language, abortPipeEarly: true });
+  const result = v.safeParse(PostingForm, typed, { lang: language });
   for (const issue of result.issues ?? []) {
     const column = v.getDotPath(issue) as ImportColumn;
     if (!problems.some((problem) => problem.column === column)) problems.push({ column, message: issue.message });
