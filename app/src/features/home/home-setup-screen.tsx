@@ -73,7 +73,6 @@ function HomeForm({ saved }: { saved: Home | null }) {
   );
   return (
     <Screen footer={footer}>
-      {!place && <Text color="muted">{t("privacy")}</Text>}
       <PlacePicker
         ref={picker}
         label={t("address")}
@@ -81,8 +80,9 @@ function HomeForm({ saved }: { saved: Home | null }) {
         value={place}
         onChange={setPlace}
         radiusMiles={radiusMiles}
-      />
-      {place && !place.inServiceArea && <OutsideAreas />}
+      >
+        {place && !place.inServiceArea && <OutsideAreas />}
+      </PlacePicker>
       <Slider
         label={t("radius")}
         value={radiusMiles}
@@ -91,6 +91,7 @@ function HomeForm({ saved }: { saved: Home | null }) {
         max={RADIUS_MILES.max}
         format={(count) => t("miles", { count })}
       />
+      <Banner tone="accent" icon="lock" title={t("private")} text={t("privacy")} />
     </Screen>
   );
 }

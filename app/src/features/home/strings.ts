@@ -2,9 +2,10 @@ import { defineStrings } from "../../i18n/strings";
 
 export const useStrings = defineStrings("home", {
   firstTitle: { en: "Where do you live?", es: "¿Dónde vives?" },
+  private: { en: "Employers never see your address", es: "Los empleadores nunca ven tu dirección" },
   privacy: {
-    en: "We measure travel times from here. Employers never see your address, only your city and ZIP code when you apply.",
-    es: "Medimos los tiempos de viaje desde aquí. Los empleadores nunca ven tu dirección, solo tu ciudad y código postal cuando te postulas.",
+    en: "We use it to measure distance and travel time. When you apply, they get only your city and ZIP code.",
+    es: "La usamos para medir distancias y tiempos de viaje. Cuando te postulas, solo reciben tu ciudad y tu código postal.",
   },
   address: { en: "Home address", es: "Dirección de tu casa" },
   radius: { en: "Show jobs within", es: "Mostrar empleos a" },

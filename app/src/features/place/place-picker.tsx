@@ -1,6 +1,6 @@
 import { addressNotFound } from "@local-job-map/core/contract/geocode";
 import { SERVICE_AREAS } from "@local-job-map/core/rules/service-areas";
-import { type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useOnline } from "../../api/connectivity";
 import { usePhrase } from "../../i18n/language";
@@ -35,11 +35,13 @@ interface PlacePickerProps {
   error?: string;
   /** Draws a circle around the pin. */
   radiusMiles?: number;
+  /** Stands between the field and the map: a note on the place. */
+  children?: ReactNode;
   ref?: Ref<PlacePickerHandle>;
 }
 
 /** An address field, and the pin that a person checks or moves. */
-export function PlacePicker({ label, purpose, value, onChange, error, radiusMiles, ref }: PlacePickerProps) {
+export function PlacePicker({ label, purpose, value, onChange, error, radiusMiles, children, ref }: PlacePickerProps) {
   const t = useStrings();
   const phrase = usePhrase();
   const online = useOnline();
@@ -133,6 +135,7 @@ export function PlacePicker({ label, purpose, value, onChange, error, radiusMile
           />
         </Row>
       )}
+      {children}
       {value && (
         <PinMap
           key={picks}

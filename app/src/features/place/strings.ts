@@ -37,12 +37,12 @@ export const useStrings = defineStrings("place", {
     es: "Marcador. Para moverlo, arrástralo, toca el mapa o usa las flechas.",
   },
   check: {
-    en: "If it's off, tap the map or drag the pin.",
-    es: "Si no está bien, toca el mapa o arrastra el marcador.",
+    en: "Not quite? Tap the map or drag the pin.",
+    es: "¿No es ahí? Toca el mapa o arrastra el marcador.",
   },
   move: {
-    en: "Tap the map or drag the pin to the right spot.",
-    es: "Toca el mapa o arrastra el marcador al lugar correcto.",
+    en: "Tap the right spot, or drag the pin.",
+    es: "Toca el lugar correcto o arrastra el marcador.",
   },
   streetNotFound: { en: "We couldn't find that street.", es: "No encontramos esa calle." },
   near: { en: "Near {{place}}.", es: "Cerca de {{place}}." },

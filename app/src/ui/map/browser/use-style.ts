@@ -25,7 +25,7 @@ function withShapes(style: StyleSpecification, data: FeatureCollection, colors: 
     // A style's own camera would move the map.
     center: undefined,
     zoom: undefined,
-    sources: { ...style.sources, [SHAPES]: { type: "geojson", data } },
+    sources: { ...style.sources, [SHAPES]: { type: "geojson", data, tolerance: 0 } },
     layers: [...style.layers, ...layers],
   };
 }

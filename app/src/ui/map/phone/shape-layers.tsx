@@ -6,7 +6,7 @@ import { shapePaints, useShapes } from "../shapes";
 export function ShapeLayers(props: JobMapProps) {
   const { fills, lines } = shapePaints(useTheme().colors);
   return (
-    <ShapeSource id="job-map-shapes" shape={useShapes(props)}>
+    <ShapeSource id="job-map-shapes" shape={useShapes(props)} tolerance={0}>
       {[
         ...fills.map(({ id, filter, color, opacity }) => (
           <FillLayer key={id} id={id} filter={filter} style={{ fillColor: color, fillOpacity: opacity }} />
