@@ -31,6 +31,8 @@ export interface Geocoder {
   countyAt(point: Point): string | undefined;
   /** The imported Census streets that reach into the box. */
   streetsIn(bbox: Bbox): StreetShape[];
+  /** The imported address points in a box of up to a few kilometres. */
+  housesIn(bbox: Bbox): (Point & { number: string })[];
   /** Changes with each import, also one made while the server runs. 0 until there is one. */
   dataVersion(): number;
   close(): void;

@@ -19,6 +19,8 @@ export interface Match extends GeocodeMatch {
 
 export const MAX_MATCHES = 8;
 
+export const countyOf = ({ stateFips, countyFips }: GeocodeMatch): string => stateFips + countyFips;
+
 const sixDecimals = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
 
 export function toMatch(site: Site, precision: Precision, street: string, streetNotFound = false): Match {

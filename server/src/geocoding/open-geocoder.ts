@@ -1,47 +1,36 @@
 import { approximateMatches } from "./approximate";
-import { openGazetteer } from "./bundled/gazetteer";
-import { readSamplePoints } from "./bundled/sample-points";
-import type { Geocoder } from "./geocoder";
-import { MAX_MATCHES, type Match, toMatch } from "./match";
+import type { Geocoder, Interpretation } from "./geocoder";
+import { type AddressIndex, openAddressIndex } from "./imported/address-index";
+import { countyAt, housesIn, reverse } from "./reverse";
+import { search } from "./search";
+import { suggest } from "./suggest";
 import { readAddress } from "./text/read-address";
 import { lineLabel } from "./text/street-line";
-import { streetCost, typedFormsOf } from "./text/street-name";
 
-export function openGeocoder(_dataDir: string): Geocoder {
-  const gazetteer = openGazetteer();
-  const samples = readSamplePoints();
-
-  function search(query: string): Match[] {
-    const [reading] = readAddress(query, gazetteer);
-    if (!reading) return [];
-    const { line, zip, towns } = reading;
-    const sample = samples.find(
-      (point) =>
-        point.number === line.number &&
-        (point.zip === zip?.zip || point.city === towns[0]?.name) &&
-        streetCost(typedFormsOf(line.street), point.forms) <= 1,
-    );
-    return sample ? [toMatch(sample, "address", sample.street)] : approximateMatches(reading).slice(0, MAX_MATCHES);
-  }
-
+/** Answers from the addresses imported into the data folder, and from the bundled places where there are none. */
+export function openGeocoder(dataDir: string): Geocoder {
+  const index = openAddressIndex(dataDir);
   return {
-    search,
-    suggest: search,
-    reverse(point) {
-      const county = gazetteer.countyAt(point);
-      const zip = county && gazetteer.nearestZip(point, county);
-      return zip ? toMatch({ ...zip, ...point, county }, "zip", "") : undefined;
-    },
-    interpret(address) {
-      const [reading] = readAddress(address, gazetteer);
-      const street = reading ? lineLabel(reading.line) : "";
-      const hasNumber = Boolean(reading?.line.number);
-      const poBoxOnly = Boolean(reading?.line.poBox) && !hasNumber;
-      return { street, hasNumber, poBoxOnly, zip: reading?.zip, candidates: search(address) };
-    },
-    countyAt: gazetteer.countyAt,
-    streetsIn: () => [],
-    dataVersion: () => 0,
-    close: gazetteer.close,
+    search: (query) => search(index, readAddress(query)),
+    suggest: (typed) => suggest(index, typed),
+    reverse: (point) => reverse(index, point),
+    interpret: (address) => interpret(index, address),
+    countyAt: (point) => countyAt(index, point),
+    streetsIn: index.streetsIn,
+    housesIn: (bbox) => housesIn(index, bbox),
+    dataVersion: index.version,
+    close: index.close,
   };
+}
+
+function interpret(index: AddressIndex, address: string): Interpretation {
+  const readings = readAddress(address);
+  const [reading] = readings;
+  if (!reading) return { street: "", hasNumber: false, poBoxOnly: false, candidates: [] };
+
+  const { line, zip } = reading;
+  const matches = search(index, readings);
+  const candidates = matches.length > 0 ? matches : approximateMatches(reading);
+  const hasNumber = line.number !== "" && line.street.length > 0;
+  return { street: lineLabel(line), hasNumber, poBoxOnly: line.poBox !== "" && !hasNumber, zip, candidates };
 }

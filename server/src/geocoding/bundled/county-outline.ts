@@ -1,12 +1,6 @@
 import type { Point } from "@local-job-map/core/rules/distance";
 
-export interface CountyOutline {
-  fips: string;
-  /** JSON: each ring is a flat list of longitudes and latitudes. Holes are rings too. */
-  rings: string;
-}
-
-/** Counts the edges due east of the point: inside, there is an odd number. */
+/** A ring is a flat list of longitudes and latitudes. Counts the edges due east of the point: inside, there is an odd number. */
 export function ringsHold(rings: readonly number[][], { lat, lng }: Point): boolean {
   let inside = false;
   for (const ring of rings) {
@@ -17,6 +11,3 @@ export function ringsHold(rings: readonly number[][], { lat, lng }: Point): bool
   }
   return inside;
 }
-
-export const countyHolding = (outlines: readonly CountyOutline[], point: Point): string | undefined =>
-  outlines.find(({ rings }) => ringsHold(JSON.parse(rings), point))?.fips;

@@ -1,11 +1,10 @@
 import { readFileSync } from "node:fs";
 import { gunzipSync } from "node:zlib";
 import { boxAround, metersBetween, type Point } from "@local-job-map/core/rules/distance";
-import { serviceAreaOf } from "@local-job-map/core/rules/service-areas";
 import Database from "better-sqlite3";
 import { assetPath } from "../../assets";
 import { oneTypoApart } from "../text/words";
-import { type CountyOutline, countyHolding } from "./county-outline";
+import { ringsHold } from "./county-outline";
 
 export const GAZETTEER_FILE = "places.sqlite.gz";
 
@@ -35,14 +34,20 @@ export interface County {
   name: string;
 }
 
-export type Gazetteer = ReturnType<typeof openGazetteer>;
-
 /** Widening circles, in miles. Beyond the last, a point isn't in the United States. */
 const NEAREST_ZIP_MILES = [4, 15, 60];
 const MIN_MISSPELT_LENGTH = 4;
+const SHORE_METERS = 10_000;
 
-/** Every US ZIP code, town and county, in 5 MB of memory. `npm run build:places` writes the file. */
-export function openGazetteer() {
+let opened: ReturnType<typeof openGazetteer> | undefined;
+
+/** Every US ZIP code, town and county: 7 MB of memory from its first use. `npm run data:places` writes the file. */
+export function gazetteer() {
+  opened ??= openGazetteer();
+  return opened;
+}
+
+function openGazetteer() {
   const db = new Database(gunzipSync(readFileSync(assetPath(GAZETTEER_FILE))), { readonly: true });
   const zipByCode = db.prepare<[string], Zip>("SELECT * FROM zips WHERE zip = ?");
   const zipsInBox = db.prepare<number[], Zip>(
@@ -51,7 +56,7 @@ export function openGazetteer() {
   const townsByKey = db.prepare<[string], Town>(
     "SELECT * FROM towns WHERE key = ? ORDER BY inServiceArea DESC, population DESC",
   );
-  const outlinesAt = db.prepare<Point, CountyOutline>(
+  const outlinesAt = db.prepare<Point, { fips: string; rings: string }>(
     `SELECT fips, rings FROM countyBoxes JOIN counties USING (id)
      WHERE west <= @lng AND east >= @lng AND south <= @lat AND north >= @lat`,
   );
@@ -73,6 +78,22 @@ export function openGazetteer() {
     return undefined;
   }
 
+  // An import asks about one county many times in a row.
+  let recent: { fips: string; rings: number[][] } | undefined;
+
+  /** The outlines are coarse, so a point on a shore may be in none; it then gets the nearest ZIP code's county. */
+  function countyAt({ lat, lng }: Point): string | undefined {
+    const point = { lat, lng };
+    if (recent && ringsHold(recent.rings, point)) return recent.fips;
+    recent = outlinesAt
+      .all(point)
+      .map(({ fips, rings }) => ({ fips, rings: JSON.parse(rings) }))
+      .find(({ rings }) => ringsHold(rings, point));
+    if (recent) return recent.fips;
+    const zip = nearestZip(point);
+    return zip && metersBetween(zip, point) < SHORE_METERS ? zip.county : undefined;
+  }
+
   return {
     zip: (code: string): Zip | undefined => zipByCode.get(code),
     nearestZip,
@@ -82,22 +103,8 @@ export function openGazetteer() {
     townsMisspelt: (key: string): Town[] =>
       key.length < MIN_MISSPELT_LENGTH ? [] : servedTowns.filter((town) => oneTypoApart(key, town.key)),
     townsStarting: (start: string): Town[] => servedTowns.filter((town) => town.key.startsWith(start)),
-    /** The outlines are coarse, so a point on a shore may be in none; it then gets the nearest ZIP code's county. */
-    countyAt: (point: Point): string | undefined =>
-      countyHolding(outlinesAt.all({ lat: point.lat, lng: point.lng }), point) ?? shoreCounty(point),
+    countyAt,
     counties: (): County[] => db.prepare<[], County>("SELECT fips, name FROM counties ORDER BY fips").all(),
-    inhabitedZips: (): Zip[] =>
-      db
-        .prepare<[], Zip>("SELECT * FROM zips WHERE population > 0")
-        .all()
-        .filter((zip) => serviceAreaOf(zip)),
-    close: (): void => void db.close(),
+    inhabitedZips: (): Zip[] => db.prepare<[], Zip>("SELECT * FROM zips WHERE population > 0").all(),
   };
-
-  function shoreCounty(point: Point): string | undefined {
-    const zip = nearestZip(point);
-    return zip && metersBetween(zip, point) < SHORE_METERS ? zip.county : undefined;
-  }
 }
-
-const SHORE_METERS = 10_000;

@@ -15,19 +15,24 @@ export interface AddressRecord extends Point {
   countyFips: string;
 }
 
-export interface SamplePoint extends Site {
-  number: string;
+interface SamplePoint extends Site {
+  /** With its number. */
   street: string;
   forms: StreetForm[];
 }
 
-/** The few exact addresses that ship with the program. */
-export function readSamplePoints(): SamplePoint[] {
-  const records: AddressRecord[] = JSON.parse(readFileSync(assetPath(SAMPLE_POINTS_FILE), "utf8"));
-  return records.map(({ matchedAddress, lat, lng, stateFips, countyFips }) => {
-    const [line = "", city = "", state = "", zip = ""] = matchedAddress.split(", ");
-    const { number, street } = parseStreetLine(wordsOf(line));
-    const place = { city: titleCase(city), state, zip, county: stateFips + countyFips };
-    return { ...place, lat, lng, number, street: joinLine(number, streetLabel(street)), forms: formsOf(street) };
-  });
+let records: AddressRecord[] | undefined;
+
+/** Those of the few exact addresses that ship with the program which have this house number. */
+export function samplePointsNumbered(number: string): SamplePoint[] {
+  records ??= JSON.parse(readFileSync(assetPath(SAMPLE_POINTS_FILE), "utf8")) as AddressRecord[];
+  const start = `${number} `;
+  return records
+    .filter(({ matchedAddress }) => matchedAddress.startsWith(start))
+    .map(({ matchedAddress, lat, lng, stateFips, countyFips }) => {
+      const [line = "", city = "", state = "", zip = ""] = matchedAddress.split(", ");
+      const { street } = parseStreetLine(wordsOf(line));
+      const place = { city: titleCase(city), state, zip, county: stateFips + countyFips };
+      return { ...place, lat, lng, street: joinLine(number, streetLabel(street)), forms: formsOf(street) };
+    });
 }

@@ -9,6 +9,8 @@ export interface StreetLine {
   street: string[];
   unit: string;
   poBox: string;
+  /** No unit or other words follow the street. */
+  endsWithStreet: boolean;
 }
 
 const HOUSE_NUMBER = /^(\d{1,6})(?:-?([A-Z])|-(\d+[A-Z]?))?$/;
@@ -44,9 +46,11 @@ export function parseStreetLine(words: readonly string[]): StreetLine {
 
   const unitAt = unitStart(rest);
   const unitPart = parts.find((part, index) => index !== at && isUnit(part)) ?? [];
+  const street = [...rest.slice(0, unitAt), ...trailingDirection];
   return {
     number,
-    street: [...rest.slice(0, unitAt), ...trailingDirection],
+    street,
+    endsWithStreet: street.length > 0 && street.at(-1) === words.at(-1),
     unit: unitLabel([...rest.slice(unitAt), ...unitPart]),
     poBox: PO_BOX.exec(text)?.[1] ?? "",
   };

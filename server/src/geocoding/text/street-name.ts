@@ -59,7 +59,7 @@ function divide(words: readonly string[], cost: number): StreetForm[] {
 export const formsOf = (words: readonly string[]): StreetForm[] => divide(streetWords(words), 0);
 
 /** The forms of a typed name, which may hold stray words or a misspelt direction or suffix. */
-export function typedFormsOf(typed: readonly string[]): StreetForm[] {
+export function typedFormsOf(typed: readonly string[], keepLastWords: boolean): StreetForm[] {
   const words = streetWords(typed);
   const [first = "", second = "", ...rest] = words;
   const forms = divide(words, 0);
@@ -68,11 +68,12 @@ export function typedFormsOf(typed: readonly string[]): StreetForm[] {
   const add = (variant: string[], cost: number) => forms.push(...divide(variant, cost));
   if (DIRECTIONS.has(first + second)) add([first + second, ...rest], 0);
   if (/^[A-Z]$/.test(first) && rest.length > 0) add(words.slice(1), SLIP.strayWords);
-  if (/^\d+$/.test(typed.at(-1) ?? "")) add(words.slice(0, -1), SLIP.strayWords);
+  if (/^\d+$/.test(typed.at(-1) ?? "") && !/^(?:HIGHWAY|ROAD|AVENUE)$/.test(words.at(-2) ?? ""))
+    add(words.slice(0, -1), SLIP.strayWords);
 
   const end = words.findLastIndex((word) => SUFFIXES.has(word));
   const ending = DIRECTIONS.has(words[end + 1] ?? "") ? end + 2 : end + 1;
-  if (end > 0 && ending < words.length && MAIN_SUFFIXES.has(words[end] ?? "")) {
+  if (!keepLastWords && end > 0 && ending < words.length && MAIN_SUFFIXES.has(words[end] ?? "")) {
     add(words.slice(0, ending), SLIP.strayWords);
   }
 
@@ -84,6 +85,14 @@ export function typedFormsOf(typed: readonly string[]): StreetForm[] {
     if (!MAIN_SUFFIXES.has(last) && oneTypoApart(last, suffix)) add(words.with(-1, inFull(suffix)), SLIP.typo);
   }
   return forms;
+}
+
+/** What a known street's key may start with, if the last typed word is unfinished. */
+export function startsOf(typed: readonly string[]): string[] {
+  const words = streetWords(typed);
+  const unfinished = [...words.slice(0, -1), (typed.at(-1) ?? "").replace(/(?<=\d)[A-Z]+$/, "")];
+  const named = words.length > 1 || /^\d|../.test(typed[0] ?? "");
+  return named ? [...new Set([keyOf(unfinished), keyOf(words)])] : [];
 }
 
 function partCost(typed: string, known: string, wrong: number): number {
