@@ -11,7 +11,7 @@ const OTHER_SERVERS = `select count(*) from pg_stat_activity where datname = cur
 // Tables that a later release added aren't in an older backup, and would stop the next upgrade.
 const DROP_TABLES = `select coalesce('drop table ' || string_agg(format('%I', tablename), ', ') || ' cascade', 'select') from pg_tables
   where schemaname = current_schema() and tableowner = current_user
-  and format('%I', tablename)::regclass not in (select objid from pg_depend where deptype = 'e')`;
+  and format('%I.%I', schemaname, tablename)::regclass not in (select objid from pg_depend where deptype = 'e')`;
 
 export function postgresBackups(dataDir: string, databaseUrl: string): BackupEngine {
   // Arguments show in the process list, so the password travels in the environment.

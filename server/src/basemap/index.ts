@@ -2,7 +2,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
 import type { Services } from "../services";
 import { openBundle } from "./bundle";
-import { mapStyle } from "./style";
+import { streetTile } from "./street-tile";
+import { mapStyle, STREET_ZOOMS } from "./style";
 import { BASE_MAX_ZOOM, type TileId } from "./tile";
 
 const PROTOBUF = "application/x-protobuf";
@@ -27,7 +28,7 @@ function tileAt({ params }: Request<"z" | "x" | "y">, minzoom: number, maxzoom: 
 const TILE_PATH = ":z(^\\d+$)/:x(^\\d+$)/:y(^\\d+$)";
 
 /** The map's styles, tiles, glyphs and sprites, under /map. */
-export function basemapRoutes(server: FastifyInstance, { settings }: Services): void {
+export function basemapRoutes(server: FastifyInstance, { settings, geocoder }: Services): void {
   const bundle = openBundle();
   server.addHook("onClose", async () => bundle.close());
   const cache = new LRUCache<string, Buffer>({ maxSize: CACHE_BYTES, sizeCalculation: ({ length }) => length + 200 });
@@ -35,7 +36,9 @@ export function basemapRoutes(server: FastifyInstance, { settings }: Services): 
   for (const scheme of ["light", "dark"] as const) {
     server.get(`/map/${scheme}.json`, (request, reply) => {
       const origin = settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
-      return reply.header("cache-control", "private, max-age=300").send(mapStyle(scheme, `${origin}/map`));
+      return reply
+        .header("cache-control", "private, max-age=300")
+        .send(mapStyle(scheme, `${origin}/map`, geocoder.dataVersion()));
     });
   }
 
@@ -44,6 +47,15 @@ export function basemapRoutes(server: FastifyInstance, { settings }: Services): 
     if (!tile) return reply.callNotFound();
     const key = JSON.stringify(tile);
     const body = cache.get(key) ?? bundle.tile(tile);
+    cache.set(key, body);
+    return sendGzipped(reply, PROTOBUF, body);
+  });
+
+  server.get(`/map/streets/${TILE_PATH}`, (request: Request<"z" | "x" | "y">, reply) => {
+    const tile = tileAt(request, STREET_ZOOMS.minzoom, STREET_ZOOMS.maxzoom);
+    if (!tile) return reply.callNotFound();
+    const key = JSON.stringify([tile, geocoder.dataVersion()]);
+    const body = cache.get(key) ?? streetTile(geocoder, tile);
     cache.set(key, body);
     return sendGzipped(reply, PROTOBUF, body);
   });

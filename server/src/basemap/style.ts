@@ -15,9 +15,10 @@ export const STREET_ZOOMS = { minzoom: 12, maxzoom: 14 };
 
 const base = (layer: string) => ({ source: "base", "source-layer": layer });
 const STREETS = { source: "streets", "source-layer": "street" };
+const HOUSES = { source: "streets", "source-layer": "house" };
 
 /** The bundled lines are up to a few hundred metres off, which would mislead someone who is checking a pin. */
-const FADES_CLOSE_UP = byZoom([13, 1], [15.5, 0]);
+const FADES_CLOSE_UP = byZoom([13, 1], [15.5, 0.25]);
 
 /** A point is about 58 km wide at zoom 0 in these latitudes. A narrow river is drawn wider than it is. */
 const riverWidth = (zoom: number): [number, ExpressionSpecification] => [
@@ -82,6 +83,21 @@ const streets = (colors: Palette): LayerSpecification[] => [
   line("street", STREETS, { "line-color": colors.road, "line-width": byZoom([12, 0.5], [14, 2.4], [18, 16]) }),
 ];
 
+const houses = (colors: Palette): LayerSpecification[] => [
+  {
+    id: "house",
+    type: "circle",
+    ...HOUSES,
+    minzoom: 14,
+    paint: { "circle-color": colors.shieldEdge, "circle-radius": byZoom([14, 1.2], [18, 4]) },
+  },
+  name("house-number", { ...HOUSES, minzoom: 16.5 }, colors, colors.minorText, {
+    "text-size": 11,
+    "text-anchor": "top",
+    "text-offset": [0, 0.4],
+  }),
+];
+
 const streetNames = (colors: Palette) =>
   name("street-name", { ...STREETS, minzoom: 14 }, colors, colors.minorText, {
     "symbol-placement": "line",
@@ -143,12 +159,12 @@ const labels = (colors: Palette): LayerSpecification[] => [
   }),
 ];
 
-/** `root` is the absolute address of /map, which Mapbox's phone SDKs need. */
-export function mapStyle(scheme: keyof typeof PALETTES, root: string): StyleSpecification {
+/** `root` is the absolute address of /map, which Mapbox's phone SDKs need. A new import gets past cached tiles. */
+export function mapStyle(scheme: keyof typeof PALETTES, root: string, addressVersion: number): StyleSpecification {
   const colors = PALETTES[scheme];
-  const tiles = (source: string): SourceSpecification & { type: "vector" } => ({
+  const tiles = (source: string, query = ""): SourceSpecification & { type: "vector" } => ({
     type: "vector",
-    tiles: [`${root}/${source}/{z}/{x}/{y}`],
+    tiles: [`${root}/${source}/{z}/{x}/{y}${query}`],
   });
   return {
     version: 8,
@@ -157,12 +173,13 @@ export function mapStyle(scheme: keyof typeof PALETTES, root: string): StyleSpec
     sprite: `${root}/sprites/${scheme}`,
     sources: {
       base: { ...tiles("tiles"), maxzoom: BASE_MAX_ZOOM, attribution: CREDITS },
-      streets: { ...tiles("streets"), ...STREET_ZOOMS },
+      streets: { ...tiles("streets", `?v=${addressVersion}`), ...STREET_ZOOMS },
     },
     layers: [
       ...ground(colors),
       ...streets(colors),
       ...highways(colors, FADES_CLOSE_UP),
+      ...houses(colors),
       streetNames(colors),
       ...labels(colors),
     ],

@@ -1,5 +1,6 @@
 import { gzipSync } from "node:zlib";
 import type { Bbox } from "@local-job-map/core/rules/distance";
+import { latOf, lngOf } from "@local-job-map/core/rules/mercator";
 import { geoJSONToTile } from "@maplibre/geojson-vt";
 import { fromGeojsonVt, type Feature as TileFeature } from "@maplibre/vt-pbf";
 import type { Feature } from "geojson";
@@ -14,9 +15,8 @@ export interface TileId {
 export const BASE_MAX_ZOOM = 11;
 
 export function tileBox({ z, x, y }: TileId): Bbox {
-  const lng = (column: number) => (column / 2 ** z) * 360 - 180;
-  const lat = (row: number) => (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) * 180) / Math.PI;
-  return [lng(x), lat(y + 1), lng(x + 1), lat(y)];
+  const across = 2 ** z;
+  return [lngOf(x / across), latOf((y + 1) / across), lngOf((x + 1) / across), latOf(y / across)];
 }
 
 /** A gzipped Mapbox Vector Tile. */

@@ -32,6 +32,12 @@ export const serveCommand = dataCommand("serve", "serve the API and the web app"
 
     const application = await startApplication(services, { port, host, samplePostings: postings });
     const stopTasks = startTasks(services, application.tasks);
+    if (services.geocoder.dataVersion() === 0) {
+      console.log(
+        "No street addresses are loaded, so a typed address is placed only to its ZIP code. Run `download addresses` or `import addresses`.",
+      );
+    }
+    if (!services.settings.SMTP_URL) console.log("SMTP_URL isn't set, so mail and sign-in codes are printed here.");
     console.log(`Local Job Map is running at ${application.url}`);
 
     await Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);

@@ -1,6 +1,5 @@
-import { Readable } from "node:stream";
+import { PassThrough } from "node:stream";
 import type { Feature } from "geojson";
-import type { Openable } from "shapefile";
 import type { StreetShape } from "../geocoder";
 import { positionOf } from "../imported/address-file";
 import type { NewRange, NewSegment } from "../imported/address-writer";
@@ -19,16 +18,24 @@ const SIDES = [
 /** The Census Bureau names each file after its county. */
 export const countyOfFile = (name: string): string | undefined => /_(\d{5})_addrfeat[^/\\]*$/i.exec(name)?.[1];
 
-// The library's own adapter for Node streams is deprecated and drops their errors; it takes a web reader as well.
-const readerOf = async (source: Source) => Readable.toWeb(await source.open()).getReader() as unknown as Openable;
-
 export async function* readAddrfeat(shapes: Source, table: Source): AsyncGenerator<Read<NewSegment>> {
   // Its encoding tables take 10 MB, which a server has no use for.
   const shapefile = await import("shapefile");
-  const features = await shapefile.open(await readerOf(shapes), await readerOf(table), { encoding: "utf-8" });
+  // The library drops a stream's errors, so a failed stream is ended instead and its error raised here.
+  let failure: Error | undefined;
+  async function streamOf(source: Source) {
+    const copy = new PassThrough();
+    const input = (await source.open()).on("error", (error) => {
+      failure = error;
+      copy.end();
+    });
+    return input.pipe(copy);
+  }
+  const features = await shapefile.open(await streamOf(shapes), await streamOf(table), { encoding: "utf-8" });
   const county = countyOfFile(shapes.name);
   for (let at = 1; ; at++) {
     const { done, value } = await features.read();
+    if (failure) throw failure;
     if (done) return;
     if (!value.properties) throw new UnreadableFile("its .dbf file ends early. Download it again");
     if (!("LFROMHN" in value.properties && "TLID" in value.properties)) {

@@ -4,7 +4,9 @@ import type { Match } from "../match";
 import { CHANGES, pick, type Random, typed } from "./messy-typing";
 import { addressOf, type KnownAddress } from "./reference-addresses";
 
-export interface Query {
+type Found = Pick<Match, "lat" | "lng" | "precision">;
+
+interface Query {
   text: string;
   kinds: string[];
   /** None for an invented street. */
@@ -12,12 +14,12 @@ export interface Query {
 }
 
 /** Removes `count` random rows and returns their addresses. */
-export const holdOut = (rows: string[], count: number, random: Random): KnownAddress[] =>
+const holdOut = (rows: string[], count: number, random: Random): KnownAddress[] =>
   Array.from({ length: count }, () => addressOf(rows.splice(Math.floor(random() * rows.length), 1).join("")));
 
-export const cleanQuery = (truth: KnownAddress): Query => ({ text: typed(truth) ?? "", kinds: [], truth });
+const cleanQuery = (truth: KnownAddress): Query => ({ text: typed(truth) ?? "", kinds: [], truth });
 
-export function querySampler(rows: string[], random: Random) {
+function querySampler(rows: string[], random: Random) {
   const address = () => addressOf(pick(rows, random));
   const others = Array.from({ length: 2_000 }, address);
   const onMlk = rows.filter((row) => row.includes("Martin Luther King"));
@@ -59,14 +61,51 @@ export function querySampler(rows: string[], random: Random) {
 }
 
 /** Infinite for no answer, and for any answer to an invented street. */
-export const errorMeters = ({ truth }: Query, first: Point | undefined): number =>
+const errorMeters = ({ truth }: Query, first: Point | undefined): number =>
   truth && first ? metersBetween(truth, first) : Number.POSITIVE_INFINITY;
 
-export const isConfidentlyWrong = (query: Query, [first, second]: Match[]): boolean =>
+const isConfidentlyWrong = (query: Query, [first, second]: Found[]): boolean =>
   first !== undefined && !second && !isApproximate(first.precision) && errorMeters(query, first) > 500;
 
-export const share = <Item>(items: Item[], counts: (item: Item) => boolean): number =>
+const share = <Item>(items: Item[], counts: (item: Item) => boolean): number =>
   items.filter(counts).length / items.length;
 
 export const percentile = (values: number[], rank: number): number =>
   values.toSorted((a, b) => a - b)[Math.min(values.length - 1, Math.floor(values.length * rank))] ?? Number.NaN;
+
+const HELD_OUT = 1_000;
+const AT_THE_DOOR_METERS = 50;
+
+/** Takes the held-out addresses out of `rows`, so call it before importing them. */
+export function drawSamples(rows: string[], count: number, random: Random) {
+  const heldOut = holdOut(rows, HELD_OUT, random).map(cleanQuery);
+  const draw = querySampler(rows, random);
+  return { heldOut, clean: draw.clean(count), messy: draw.messy(count), invented: draw.invented(count / 2) };
+}
+
+export async function measureAccuracy(
+  samples: ReturnType<typeof drawSamples>,
+  search: (text: string) => Found[] | Promise<Found[]>,
+) {
+  async function ask(queries: Query[]) {
+    const results = [];
+    for (const query of queries) {
+      const found = await search(query.text);
+      results.push({ ...query, meters: errorMeters(query, found[0]), wrong: isConfidentlyWrong(query, found) });
+    }
+    return results;
+  }
+  const [clean, messy, invented] = [await ask(samples.clean), await ask(samples.messy), await ask(samples.invented)];
+  const heldOut = (await ask(samples.heldOut)).map(({ meters }) => meters);
+  const atTheDoor = (results: typeof clean) => share(results, ({ meters }) => meters <= AT_THE_DOOR_METERS);
+  return {
+    clean: atTheDoor(clean),
+    messy: atTheDoor(messy),
+    byKind: Object.fromEntries(
+      Object.keys(CHANGES).map((kind) => [kind, atTheDoor(messy.filter(({ kinds }) => kinds.includes(kind)))]),
+    ),
+    heldOutMedianMeters: percentile(heldOut, 0.5),
+    heldOut90thMeters: percentile(heldOut, 0.9),
+    confidentlyWrong: share([...clean, ...messy, ...invented], ({ wrong }) => wrong),
+  };
+}
