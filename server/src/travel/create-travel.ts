@@ -72,7 +72,6 @@ export function createTravel(provider: TravelTimeProvider, context: TravelContex
         : outcome.value;
     },
 
-    roadTile: provider.roadTile,
     close: () => provider.close(),
   };
 }

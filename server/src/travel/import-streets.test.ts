@@ -82,6 +82,14 @@ describe.skipIf(!hasReferenceData)("with a real extract", () => {
     expect(await travel.minutesTo(DOWNTOWN, [CAPITOL_HILL], "drive")).toMatchObject([{ approximate: false }]);
   });
 
+  test("two copies of one place are refused, since the builder would never end", async () => {
+    const portland = referenceData("streets/portland-west.osm.pbf");
+    const copy = await saved("copy.osm.pbf", await readFile(portland));
+    await expect(importStreets(dataDir, [portland, DENVER_STREETS, copy])).rejects.toThrow(
+      /portland-west.* and .*copy.osm.pbf cover/,
+    );
+  });
+
   test("a download cut short changes nothing", async () => {
     const before = await addEmptyNetwork();
     const cut = await saved("cut.osm.pbf", (await readFile(DENVER_STREETS)).subarray(0, 200_000));

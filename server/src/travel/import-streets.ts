@@ -5,6 +5,7 @@ import { dirname, join } from "node:path";
 import { promisify } from "node:util";
 import { OperatorError } from "../operator-error";
 import { addNetwork } from "./networks";
+import { refuseOverlaps } from "./overlap";
 import { engineConfig } from "./valhalla/config";
 import { INSTALL_ENGINE } from "./valhalla/engine";
 
@@ -45,6 +46,7 @@ function explainFailure({ signal, stderr = "" }: { signal?: string; stderr?: str
 /** Builds one road network from all of `files`. It replaces the last one from the server's next start. */
 export async function importStreets(dataDir: string, files: string[]): Promise<void> {
   const paths = new Set(await Promise.all(files.map(checkedPath)));
+  await refuseOverlaps([...paths]);
   const builder = await findBuilder();
 
   await addNetwork(dataDir, async (scratchDir) => {

@@ -1,6 +1,6 @@
 import type { Point } from "@local-job-map/core/rules/distance";
 import type { StreetMode } from "@local-job-map/core/rules/travel";
-import type { Line, Minutes, Reach, RoadTile } from "./travel";
+import type { Line, Minutes, Reach } from "./travel";
 
 export interface Leg extends Minutes {
   /** Absent when the minutes are approximate. */
@@ -19,6 +19,5 @@ export interface TravelTimeProvider {
   minutes(from: Point, to: Point[], mode: StreetMode, lane: Lane): Promise<Minutes[]>;
   /** When approximate, the bound is the whole answer; otherwise `minutes` decides inside it. */
   area(from: Point, mode: StreetMode, maxMinutes: number): Promise<Omit<Reach, "includes" | "pending">>;
-  roadTile?: RoadTile;
   close(): Promise<void>;
 }

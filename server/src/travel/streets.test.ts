@@ -129,12 +129,6 @@ describe.skipIf(!hasReferenceData)("on the streets of west Portland", () => {
     expect(await travel.minutesTo(home, [job], mode)).toEqual([{ minutes: times[`${mode}Min`], approximate: false }]);
   });
 
-  test("the engine draws the roads that it knows", async () => {
-    const travel = await open();
-    expect((await travel.roadTile(14, 2608, 5860)).length).toBeGreaterThan(1000);
-    expect(await travel.roadTile(14, 1, 1)).toHaveLength(0);
-  });
-
   describe("a service", () => {
     test("is called with the address's path, query and password", async () => {
       const service = await startService();

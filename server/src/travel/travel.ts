@@ -40,8 +40,6 @@ export interface LiveJobs {
   pointsWithin(center: Point, miles: number): Iterable<Point>;
 }
 
-export type RoadTile = (z: number, x: number, y: number) => Promise<Buffer>;
-
 /** Every answer comes within half a second: by the formula, marked approximate, if streets take longer or fail. */
 export interface Travel {
   /** Null when even the fallback fails. Call it outside any transaction: it writes the cache. */
@@ -52,8 +50,6 @@ export interface Travel {
   minutesTo(home: Point, destinations: Point[], mode: TravelMode): Promise<Minutes[]>;
   /** `wait` lifts the deadline, for work that nobody is watching. */
   reach(home: Point, commute: Commute, jobs: LiveJobs, options?: { wait?: boolean }): Promise<Reach>;
-  /** The imported roads as a vector tile. Absent unless the engine runs in this process. Has no deadline. */
-  roadTile?: RoadTile;
   /** Drops queued routing, and resolves once the engine is idle. */
   close(): Promise<void>;
 }

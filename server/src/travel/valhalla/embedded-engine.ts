@@ -19,6 +19,5 @@ export async function loadEngine(tileDir: string): Promise<Engine> {
         throw error instanceof Error && "code" in error && meansNoRoute(error.code) ? new NoRoute() : error;
       }
     },
-    roadTile: (z, x, y) => actor.tile({ tile: { z, x, y } }),
   };
 }

@@ -1,5 +1,3 @@
-import type { RoadTile } from "../travel";
-
 /** Named as in Valhalla's HTTP API. */
 export type Action = "route" | "locate" | "sources_to_targets" | "isochrone";
 
@@ -11,7 +9,6 @@ export interface Engine {
   concurrency: number;
   /** Rejects with `NoRoute` when the network can't join the places. */
   ask(action: Action, request: object): Promise<unknown>;
-  roadTile?: RoadTile;
   close?(): void;
 }
 

@@ -19,9 +19,9 @@ const routable = (from: Point, to: Point): boolean => milesBetween(from, to) <= 
 const onStreets = (seconds: number): Minutes => ({ minutes: wholeMinutes(seconds / 60), approximate: false });
 
 export function valhallaProvider(engine: Engine): TravelTimeProvider {
-  const { concurrency, roadTile } = engine;
+  const { concurrency } = engine;
   const newQueue = () => new PQueue({ concurrency });
-  const queues = { quick: newQueue(), bulk: newQueue(), tiles: newQueue() };
+  const queues = { quick: newQueue(), bulk: newQueue() };
   let closed = false;
 
   async function enqueue<T>(queue: PQueue, work: () => Promise<T>): Promise<T> {
@@ -63,8 +63,6 @@ export function valhallaProvider(engine: Engine): TravelTimeProvider {
       );
       return { maxMiles, area, approximate: false };
     },
-
-    roadTile: roadTile && ((z, x, y) => enqueue(queues.tiles, () => roadTile(z, x, y))),
 
     async close() {
       closed = true;
