@@ -19,12 +19,12 @@ export const useStrings = defineStrings("sign-in", {
 
   demoTitle: { en: "Try it with one tap", es: "Pruébala con un toque" },
   demoHint: {
-    en: "This is a demo. Its businesses and jobs are samples.",
-    es: "Esta es una demostración. Sus negocios y empleos son de ejemplo.",
+    en: "Pick a city to look for work. The businesses and jobs are samples.",
+    es: "Elige una ciudad para buscar empleo. Los negocios y empleos son de ejemplo.",
   },
-  sampleSeeker: { en: "Sample seeker in {{city}}", es: "Buscar empleo de ejemplo en {{city}}" },
-  sampleEmployer: { en: "Sample employer", es: "Empleador de ejemplo" },
-  sampleReviewer: { en: "Sample reviewer", es: "Revisor de ejemplo" },
+  sampleSeeker: { en: "Sample seeker in {{city}}", es: "Candidato demo en {{city}}" },
+  sampleEmployer: { en: "Sample employer", es: "Empleador demo" },
+  sampleReviewer: { en: "Sample reviewer", es: "Revisor demo" },
 
   terms: { en: "Terms", es: "Términos" },
   privacy: { en: "Privacy", es: "Privacidad" },

@@ -13,11 +13,11 @@ import { Screen } from "../../ui/screen";
 import { Heading, Text } from "../../ui/text";
 import { useWide } from "../../ui/theme";
 import { sizes } from "../../ui/tokens";
+import { WelcomeMap } from "../../ui/welcome-map";
 import { useChallenge } from "./challenge";
 import { DemoAccounts } from "./demo-accounts";
 import { SiteLinks } from "./site-links";
 import { useStrings } from "./strings";
-import { WelcomeMap } from "./welcome-map";
 
 const PANEL_WIDTH = 520;
 /** The width of the drawing's jobs with a margin, at a scale of 1. */

@@ -1,13 +1,13 @@
 import { payLabel } from "@local-job-map/core/rules/pay";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
-import { useFormat } from "../../i18n/format";
-import { useLanguage } from "../../i18n/language";
-import { Icon } from "../../ui/icon";
-import { Plate, Row } from "../../ui/layout";
-import { Text } from "../../ui/text";
-import { useTheme } from "../../ui/theme";
-import { sizes } from "../../ui/tokens";
+import { useFormat } from "../i18n/format";
+import { useLanguage } from "../i18n/language";
+import { Icon } from "./icon";
+import { Plate, Row } from "./layout";
+import { Text } from "./text";
+import { useTheme } from "./theme";
+import { sizes } from "./tokens";
 
 /** The drawing's side, around its origin. A phone shows only the middle 360 by 200. */
 const SIDE = 800;
@@ -17,7 +17,7 @@ const PLATE = { width: 96, height: 52, lift: 14 };
 const TRIPS = [
   { icon: "footprints", pay: 18, minutes: 6, x: -120, y: -6, route: "h-34q-6 0-10-4l-38-38q-4-4-10-4h-4" },
   { icon: "bike", pay: 21, minutes: 9, x: 22, y: -22, route: "v-20q0-6 4-10l28-28q4-4 10-4h4", chosen: true },
-  { icon: "bus", pay: 24.5, minutes: 18, x: 118, y: 72, route: "h38q6 0 10 4l24 24q4 4 10 4h56" },
+  { icon: "bus", pay: 24, minutes: 18, x: 118, y: 72, route: "h38q6 0 10 4l24 24q4 4 10 4h56" },
 ] as const;
 
 const STREETS =
@@ -30,7 +30,7 @@ const OTHER_STOPS = [
   [168, 136],
   [-64, -220],
   [168, 230],
-  [-160, -180],
+  [-270, -220],
   [92, -190],
 ];
 
