@@ -50,6 +50,10 @@ test.each([
   ["a.csv.gz", gzipSync(CSV)],
   ["a.zip", zipOf({ "us/or/a.csv": CSV, "README.txt": "Notes" })],
   ["a.geojson", GEOJSON],
+  [
+    "spreadsheet.csv",
+    CSV.replaceAll(",", ";").replaceAll(".", ",").replace("101", "１０１").replace("NE Quill", "NE\u00a0Quill"),
+  ],
 ])(
   "%s loads into a running server with its town, ZIP code and county filled in, and adds nothing twice",
   async (name, content) => {

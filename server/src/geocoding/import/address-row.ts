@@ -61,6 +61,9 @@ export function pointOf(row: AddressRow): NewPoint | string {
 
 /** Exports write a missing value in several ways. */
 export function cellText(value: unknown): string {
-  const text = String(value ?? "").trim();
+  const text = String(value ?? "")
+    .normalize("NFKC")
+    .replace(/\p{Cc}/gu, " ")
+    .trim();
   return /^(?:null|n\/a|na|nan|none|#n\/a|\\N|-)$/i.test(text) ? "" : text;
 }
