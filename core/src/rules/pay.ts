@@ -46,9 +46,14 @@ export function payLabel({ payType, payMin }: Pick<Pay, "payType" | "payMin">, l
   return payType === "hourly" ? formatDollars(payMin) + PER[language].hourly : `$${Math.floor(payMin / 1000)}k`;
 }
 
-/** Dollars as people type them: "$18.50", "18,50", "45,000", "45 000", "45k". NaN if unreadable or ambiguous. */
+/** Dollars as people type them: "$18.50", "18,50", "45,000", "45 000", "45k", "$18/hr". NaN if unreadable or ambiguous. */
 export function parseDollars(typed: string): number {
-  const text = typed.replace(/usd|us\$|\$|\s/gi, "");
+  const text = typed
+    .normalize("NFKC")
+    .replace(/usd|us\$|\$|\s/gi, "")
+    .replace(/(\/|per|por)(hr?|hour|hora|yr|year|año)$/i, "");
+  // How a spreadsheet writes a number in a narrow column.
+  if (/^\d(\.\d+)?e[+-]\d+$/i.test(text)) return Number(text);
   if (/^\d+(\.\d)?k$/i.test(text)) return Math.round(Number.parseFloat(text) * 1000);
   if (/^(\d+|\d{1,3}(,\d{3})+)(\.\d{0,2})?$/.test(text)) return Number(text.replaceAll(",", ""));
   if (/^(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$/.test(text)) return Number(text.replaceAll(".", "").replace(",", "."));
