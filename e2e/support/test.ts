@@ -30,7 +30,7 @@ export const test = base.extend<Fixtures>({
       const localStorage = who
         ? [{ name: "session", value: JSON.stringify({ token: who.token, user: who.user }) }]
         : [];
-      const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
+      const storageState = { cookies: [], origins: [{ origin: options?.baseURL ?? server.url, localStorage }] };
       const page = await (await browser.newContext({ baseURL: server.url, storageState, ...options })).newPage();
       page.on("pageerror", (error) => problems.push(String(error.stack)));
       page.on("request", (request) => {
@@ -56,5 +56,15 @@ export async function expectAccessible(page: Page): Promise<void> {
     ).toEqual([]);
   }
 }
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: typeof name === "string" });
+export const field = (page: Page, name: string | RegExp) => page.getByRole("textbox", { name });
+export const choice = (page: Page, name: string) =>
+  page.getByRole("radio", { name, exact: true }).or(page.getByRole("checkbox", { name, exact: true }));
+export const tab = (page: Page, name: string) => page.getByRole("tab", { name });
+
+/** Screens further back in the stack stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
 
 export { expect };
