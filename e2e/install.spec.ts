@@ -47,7 +47,7 @@ test("sign-in is usable after at most 550 KB, sent with Brotli under the content
 
   await page.goto("/");
   await page.getByRole("button", { name: "Sign in" }).click();
-  await page.getByRole("textbox", { name: "Email" }).fill("sam@example.com");
+  await page.getByRole("textbox", { name: "Email" }).fill("seeker@example.com");
 
   const fetched = await Promise.all(
     requests.map(async (request) => ({

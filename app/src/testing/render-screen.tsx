@@ -19,8 +19,8 @@ import { isTab, type ScreenDeclaration } from "../navigation/screen";
 export const sampleUser = (role: Role, changes: Partial<User> = {}): User => ({
   id: `${role}-1`,
   role,
-  email: "sam@example.com",
-  displayName: "Sam Rivera",
+  email: "seeker@example.com",
+  displayName: "Test seeker",
   birthDate: "2001-05-20",
   language: "en",
   mailOn: true,

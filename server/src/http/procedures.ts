@@ -7,6 +7,7 @@ import type { Handler } from "../feature";
 import type { Services } from "../services";
 import { InvalidInput } from "./errors";
 import { CALL_LIMITS } from "./limits";
+import { sendJson } from "./send-json";
 import { authenticate, type Viewer } from "./sessions";
 
 declare module "fastify" {
@@ -34,11 +35,12 @@ export function serveProcedures(server: FastifyInstance, services: Services, han
         await services.limiter.spend(CALL_LIMITS[kind].account, request.viewer.id);
       },
 
-      async handler({ body = {}, headers, viewer, ip }) {
+      async handler({ body = {}, headers, viewer, ip }, reply) {
         const language = languageOf(headers["accept-language"]);
         const checked = v.safeParse(input, body, { lang: language, abortPipeEarly: true });
         if (!checked.success) throw new InvalidInput(checked.issues);
-        return v.parse(output, await run(checked.output, { ...services, user: viewer, language, ip }));
+        const answer = v.parse(output, await run(checked.output, { ...services, user: viewer, language, ip }));
+        return sendJson(reply, answer, headers["accept-encoding"]);
       },
     });
   }

@@ -50,12 +50,12 @@ export async function startPostgres(settings: Record<string, string | number> = 
   };
 }
 
-/** A new, empty database in the cluster at `clusterUrl`. */
-export async function createDatabase(clusterUrl: string): Promise<string> {
+/** A new database in the cluster at `clusterUrl`: empty, or a copy of `template`. */
+export async function createDatabase(clusterUrl: string, template = "template1"): Promise<string> {
   const name = `test_${crypto.randomUUID().replaceAll("-", "")}`;
   const client = new pg.Client(clusterUrl);
   await client.connect();
-  await client.query(`create database ${name}`);
+  await client.query(`create database ${name} template ${template}`);
   await client.end();
   return new URL(`/${name}`, clusterUrl).href;
 }
