@@ -19,9 +19,10 @@ async function jobsNewTo(services: Services, seeker: Seeker, from: number, to: n
   for (const { filters, createdAt } of await alertsOf(services.db, seeker.id)) {
     const { jobs, search } = await prepareSearch(services, seeker, filters, { wait: true });
     const since = Math.max(from, createdAt);
-    jobs.search(search, undefined, (slot, _x, _y, distance) => {
+    const matches = jobs.search(search);
+    matches.slots().forEach((slot, at) => {
       const job = jobs.summary(slot);
-      if (job.liveAt > since && job.liveAt <= to) distances.set(job, distance);
+      if (job.liveAt > since && job.liveAt <= to) distances.set(job, matches.distance[at] as number);
     });
   }
   const nearestFirst = [...distances].sort((a, b) => a[1] - b[1]);

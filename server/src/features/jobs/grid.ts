@@ -1,6 +1,7 @@
 import { type Bbox, boxAround, EARTH_RADIUS_MILES, type Point } from "@local-job-map/core/rules/distance";
 import { type Criteria, meets } from "@local-job-map/core/rules/filters";
 import { xOf, yOf } from "@local-job-map/core/rules/mercator";
+import { Matches } from "./matches";
 
 /** Cells are about 2.3 miles wide in Denver. */
 const CELLS_ACROSS = 8192;
@@ -24,9 +25,6 @@ export interface GridEntry extends Point {
   expiresAt: number;
 }
 
-/** `x` and `y` are projected. `distance` grows with the miles from home. */
-export type Visit = (slot: number, x: number, y: number, distance: number, topYearlyCents: number) => void;
-
 const lineOf = (projected: number) => Math.floor(projected * CELLS_ACROSS);
 const cellOf = ({ lat, lng }: Point) => lineOf(yOf(lat)) * CELLS_ACROSS + lineOf(xOf(lng));
 
@@ -38,6 +36,7 @@ function onSphere({ lat, lng }: Point): [number, number, number] {
 /** The live jobs by place, packed so that a search reads memory in order and makes no objects. */
 export class Grid {
   private readonly cells = new Map<number, { numbers: Float64Array; used: number }>();
+  private readonly matches = new Matches();
 
   add(entry: GridEntry): void {
     const key = cellOf(entry);
@@ -63,34 +62,54 @@ export class Grid {
     }
   }
 
-  /** Visits each job that meets the criteria, within their distance of home and inside the box. */
-  search(home: Point, criteria: Criteria, bbox: Bbox | undefined, visit: Visit): void {
+  /** The jobs that meet the criteria, within their distance of home and inside the box, and whose slot is `wanted`. */
+  search(home: Point, criteria: Criteria, bbox: Bbox | undefined, wanted?: (slot: number) => boolean): Matches {
     const around = boxAround(home, criteria.maxMiles * 1.0001);
     const [west, south, east, north] = bbox ?? around;
-    const [left, right] = [xOf(Math.max(west, around[0])), xOf(Math.min(east, around[2]))];
-    const [top, bottom] = [yOf(Math.min(north, around[3])), yOf(Math.max(south, around[1]))];
+    const left = xOf(Math.max(west, around[0]));
+    const right = xOf(Math.min(east, around[2]));
+    const top = yOf(Math.min(north, around[3]));
+    const bottom = yOf(Math.max(south, around[1]));
     // The haversine is a quarter of the squared chord, so comparing chords is exact and needs no trigonometry.
     const longestChord = (2 * Math.sin(criteria.maxMiles / EARTH_RADIUS_MILES / 2)) ** 2;
     const [homeX, homeY, homeZ] = onSphere(home);
 
+    const cells = this.cellsIn(left, top, right, bottom);
+    this.matches.reset(cells.reduce((room, { used }) => room + used / STRIDE, 0));
+    const { slot: slots, x: xs, y: ys, distance: distances, topYearlyCents: pays } = this.matches;
+    let count = 0;
+    for (const { numbers: jobs, used } of cells) {
+      for (let at = 0; at < used; at += STRIDE) {
+        const pay = jobs[at + PAY] as number;
+        if (!meets(criteria, jobs[at + TRAITS] as number, pay, jobs[at + EXPIRES] as number)) continue;
+        const x = jobs[at + X] as number;
+        const y = jobs[at + Y] as number;
+        if (x < left || x > right || y < top || y > bottom) continue;
+        const dx = (jobs[at + EARTH_X] as number) - homeX;
+        const dy = (jobs[at + EARTH_Y] as number) - homeY;
+        const dz = (jobs[at + EARTH_Z] as number) - homeZ;
+        const chord = dx * dx + dy * dy + dz * dz;
+        const slot = (jobs[at + SLOT] as number) | 0;
+        if (chord > longestChord || (wanted && !wanted(slot))) continue;
+        slots[count] = slot;
+        xs[count] = x;
+        ys[count] = y;
+        distances[count] = chord;
+        pays[count++] = pay;
+      }
+    }
+    this.matches.count = count;
+    return this.matches;
+  }
+
+  private cellsIn(left: number, top: number, right: number, bottom: number) {
+    const cells = [];
     for (let row = lineOf(top); row <= lineOf(bottom); row++) {
       for (let column = lineOf(left); column <= lineOf(right); column++) {
         const cell = this.cells.get(row * CELLS_ACROSS + column);
-        if (!cell) continue;
-        const { numbers: jobs, used } = cell;
-        for (let at = 0; at < used; at += STRIDE) {
-          const pay = jobs[at + PAY] as number;
-          if (!meets(criteria, jobs[at + TRAITS] as number, pay, jobs[at + EXPIRES] as number)) continue;
-          const x = jobs[at + X] as number;
-          const y = jobs[at + Y] as number;
-          if (x < left || x > right || y < top || y > bottom) continue;
-          const dx = (jobs[at + EARTH_X] as number) - homeX;
-          const dy = (jobs[at + EARTH_Y] as number) - homeY;
-          const dz = (jobs[at + EARTH_Z] as number) - homeZ;
-          const chord = dx * dx + dy * dy + dz * dz;
-          if (chord <= longestChord) visit((jobs[at + SLOT] as number) | 0, x, y, chord, pay);
-        }
+        if (cell) cells.push(cell);
       }
     }
+    return cells;
   }
 }

@@ -22,7 +22,8 @@ function clipped([west, south, east, north]: Bbox, { home, criteria }: Search): 
 export const inBox = handle(contract.inBox, async ({ bbox, filters, screen }, context) => {
   const { jobs, search, commuteState } = await prepareSearch(context, context.user, filters);
   const clustering = new Clustering(screen ? bbox : clipped(bbox, search), screen ?? DEFAULT_SCREEN);
-  jobs.search(search, bbox, (slot, x, y) => clustering.add(slot, x, y));
+  const { count, slot, x, y } = jobs.search(search, bbox);
+  for (let at = 0; at < count; at++) clustering.add(slot[at] as number, x[at] as number, y[at] as number);
   const { total, pins, clusters } = clustering.finish();
   return { total, pins: pins.map((slot) => jobs.summary(slot)), clusters, ...commuteState };
 });

@@ -4,7 +4,8 @@ import { type Criteria, traitsOf } from "@local-job-map/core/rules/filters";
 import { topYearlyCents } from "@local-job-map/core/rules/pay";
 import { termsOfJob } from "@local-job-map/core/rules/words";
 import { jobTextOf, type NamedPosting } from "../postings/job-text";
-import { Grid, type Visit } from "./grid";
+import { Grid } from "./grid";
+import type { Matches } from "./matches";
 import { WordIndex } from "./word-index";
 
 export interface Search {
@@ -62,14 +63,12 @@ export class LiveJobs {
   }
 
   /** The one search behind the map, the list and alerts. */
-  search({ home, criteria, terms, reaches }: Search, bbox: Bbox | undefined, visit: Visit): void {
+  search({ home, criteria, terms, reaches }: Search, bbox?: Bbox): Matches {
     const termCounts = terms.length > 0 ? this.words.count(terms) : undefined;
-    const visitIfWanted: Visit = (slot, x, y, distance, pay) => {
-      if (termCounts && termCounts[slot] !== terms.length) return;
-      if (reaches && !reaches(this.summary(slot).lat, this.summary(slot).lng)) return;
-      visit(slot, x, y, distance, pay);
-    };
-    this.grid.search(home, criteria, bbox, termCounts || reaches ? visitIfWanted : visit);
+    const wanted = (slot: number) =>
+      (!termCounts || termCounts[slot] === terms.length) &&
+      (!reaches || reaches(this.summary(slot).lat, this.summary(slot).lng));
+    return this.grid.search(home, criteria, bbox, termCounts || reaches ? wanted : undefined);
   }
 
   private remove(id: string): void {

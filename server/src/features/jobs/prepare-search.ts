@@ -23,10 +23,11 @@ const homeAndRevision = prepared((db, userId: string) =>
 
 /** Every live job's point, whatever its terms. */
 function pointsWithin(jobs: LiveJobs, home: Point, radiusMiles: number): Point[] {
-  const points: Point[] = [];
   const criteria = criteriaOf({}, { age: Number.POSITIVE_INFINITY, radiusMiles }, 0);
-  jobs.search({ home, criteria, terms: [] }, undefined, (slot) => points.push(jobs.summary(slot)));
-  return points;
+  return jobs
+    .search({ home, criteria, terms: [] })
+    .slots()
+    .map((slot) => jobs.summary(slot));
 }
 
 /** Turns a seeker's filters into a search of the jobs as they are now. */

@@ -24,14 +24,19 @@ export function rank(jobs: LiveJobs, search: Search, { sort, limit, after, bbox 
   const [afterKey, afterId] = after ?? [Number.NEGATIVE_INFINITY, ""];
   const best: Ranked[] = [];
   let worstKept = Number.POSITIVE_INFINITY;
-  let total = 0;
 
-  jobs.search(search, bbox, (slot, _x, _y, distance, pay) => {
-    total++;
-    const key = sortKey(sort, distance, pay, sort === "newest" ? jobs.summary(slot).liveAt : 0);
-    if (key > worstKept || key < afterKey) return;
+  const { count: total, slot: slots, distance, topYearlyCents } = jobs.search(search, bbox);
+  for (let at = 0; at < total; at++) {
+    const slot = slots[at] as number;
+    const key = sortKey(
+      sort,
+      distance[at] as number,
+      topYearlyCents[at] as number,
+      sort === "newest" ? jobs.summary(slot).liveAt : 0,
+    );
+    if (key > worstKept || key < afterKey) continue;
     const job = jobs.summary(slot);
-    if (key === afterKey && job.id <= afterId) return;
+    if (key === afterKey && job.id <= afterId) continue;
 
     let [low, high] = [0, best.length];
     while (low < high) {
@@ -39,10 +44,10 @@ export function rank(jobs: LiveJobs, search: Search, { sort, limit, after, bbox 
       if (precedes(key, job.id, best[middle] as Ranked)) high = middle;
       else low = middle + 1;
     }
-    if (low === limit) return;
+    if (low === limit) continue;
     best.splice(low, 0, { key, job });
     if (best.length > limit) best.pop();
     if (best.length === limit) worstKept = (best[limit - 1] as Ranked).key;
-  });
+  }
   return { best, total };
 }

@@ -11,7 +11,7 @@ const PARTS = Array.from({ length: 256 }, (_, part) => part.toString(16).padStar
 
 const sendXml = (reply: FastifyReply, body: Html) =>
   reply
-    .type("application/xml")
+    .type("application/xml; charset=utf-8")
     .header("cache-control", "no-cache")
     .send(`<?xml version="1.0" encoding="UTF-8"?>\n${body.markup}`);
 
