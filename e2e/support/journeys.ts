@@ -40,7 +40,7 @@ export async function enterCode(page: Page, code: string) {
 }
 
 /** Presses Tab until `target` has the focus. */
-export async function tabTo(page: Page, target: Locator) {
+async function tabTo(page: Page, target: Locator) {
   await expect(target).toBeVisible();
   for (let presses = 0; presses < 80; presses++) {
     if (await target.evaluate((element) => element === document.activeElement)) return;

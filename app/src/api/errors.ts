@@ -8,7 +8,7 @@ declare module "@tanstack/react-query" {
   }
 }
 
-export const noConnection = refusal("NO_CONNECTION", 0, {
+const noConnection = refusal("NO_CONNECTION", 0, {
   en: "This needs a connection. Check yours and try again.",
   es: "Esto necesita conexión. Revisa la tuya y vuelve a intentarlo.",
 });

@@ -1,5 +1,4 @@
 import { Text as NativeText, type TextProps as NativeTextProps, Platform } from "react-native";
-import { onKeys } from "./keys";
 import { useTheme } from "./theme";
 import { type Color, typeScale } from "./tokens";
 
@@ -38,20 +37,6 @@ const HEADING_VARIANTS = { 1: "title", 2: "heading", 3: "strong" } as const;
 /** A screen has one heading of level 1, which is its header bar's title if it has a bar. */
 export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }) {
   return <Text role="heading" aria-level={level} variant={HEADING_VARIANTS[level]} {...rest} />;
-}
-
-/** A link inside a sentence. One that stands alone is a quiet Button, which is large enough for a thumb. */
-export function TextLink({ onPress, ...rest }: Omit<TextProps, "onPress"> & { onPress(): void }) {
-  return (
-    <Text
-      role="link"
-      color="accent"
-      style={{ textDecorationLine: "underline" }}
-      onPress={() => onPress()}
-      {...onKeys({ Enter: () => onPress() })}
-      {...rest}
-    />
-  );
 }
 
 /** The h1 of a screen that draws no header, for screen readers alone. */

@@ -5,7 +5,7 @@ import type {
 } from "@maplibre/maplibre-gl-style-spec";
 import type { Palette } from "./palettes";
 
-export const REGULAR = ["Overpass Regular"];
+const REGULAR = ["Overpass Regular"];
 export const BOLD = ["Overpass Bold"];
 
 /** A value that changes smoothly between zooms: `byZoom([8, 1], [14, 4])`. */

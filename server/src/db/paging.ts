@@ -1,7 +1,7 @@
 import { invalidField } from "@local-job-map/core/contract/refusal";
 import { type SelectQueryBuilder, type StringReference, sql } from "kysely";
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 /** A place in a sorted list: the sort key, and an id that breaks ties. */
 export type Place = [key: number, id: string];

@@ -20,7 +20,7 @@ export function offerOnStreets(index: AddressIndex, guesses: StreetGuess[], foun
   }
 }
 
-export function findCandidates(index: AddressIndex, readings: Reading[]): Candidate[] {
+function findCandidates(index: AddressIndex, readings: Reading[]): Candidate[] {
   const found = new Candidates();
   const typed = readings.map((reading) => ({ reading, forms: typedForms(reading.line.street, reading) }));
 
