@@ -34,7 +34,7 @@ async function send() {
 async function filledForm(onSubmit) {
   await i18n.changeLanguage("en");
   render(<Form onSubmit={onSubmit} />);
-  const typed = { Email: " Sam@Example.com ", Month: "3", Day: "4", Year: "2008" };
+  const typed = { Email: " Seeker@Example.com ", Month: "3", Day: "4", Year: "2008" };
   for (const [label, text] of Object.entries(typed)) type(label, text);
 }
 
@@ -46,7 +46,7 @@ test("hands over tidied values, leaves out an emptied optional field, and sends 
   expect(screen.getByText("March 4, 2008")).toBeTruthy();
   await send();
   await send();
-  expect(onSubmit.mock.calls).toEqual([[{ email: "sam@example.com", birthDate: "2008-03-04" }]]);
+  expect(onSubmit.mock.calls).toEqual([[{ email: "seeker@example.com", birthDate: "2008-03-04" }]]);
 });
 
 test("shows an error beside its field only after a try, in the current language, until it is corrected", async () => {
@@ -71,7 +71,7 @@ test("puts the server's refusals beside their fields or on the form, and keeps w
   await filledForm(() => Promise.reject(new ApiError(400, { code: "INVALID_INPUT", message: "Bad.", fields })));
   await send();
   expect(screen.getByLabelText("Email").props).toMatchObject({
-    value: " Sam@Example.com ",
+    value: " Seeker@Example.com ",
     accessibilityHint: "Taken.",
   });
   expect(screen.getByText("Form: Stale.")).toBeTruthy();
